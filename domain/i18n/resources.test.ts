@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+import { at, flight } from '../../testing/flights';
+import { capitals, pickLanguage } from '../language';
+import { az } from './az';
+import { en } from './en';
+import { distanceText, flightTitle, shareText } from './phrases';
+import { ru } from './ru';
+import { translatorFor } from './translator';
+
+const entries = (resource) =>
+  Object.entries(resource).flatMap(([group, texts]) =>
+    Object.entries(texts).map(([key, text]) => [`${group}.${key}`, text]),
+  );
+const placeholders = (text) => (text.match(/{{\w+}}/g) ?? []).sort();
+
+test.each(Object.entries({ en, az, ru }))('%s has every key, placeholder and plural form', (language, resource) => {
+  const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
+  const expected = entries(en)
+    .filter(([key]) => !key.endsWith('_one'))
+    .flatMap(([key, text]) =>
+      (key.endsWith('_other') ? forms.map((form) => key.replace(/other$/, form)) : [key]).map((it) => [
+        it,
+        placeholders(text),
+      ]),
+    );
+  expect(Object.fromEntries(entries(resource).map(([key, text]) => [key, placeholders(text)]))).toEqual(
+    Object.fromEntries(expected),
+  );
+});
+
+test('Russian counts', () => {
+  expect([1, 3, 11, 21].map((count) => translatorFor('ru').t('terminal.flights', { count }))).toEqual([
+    '1 рейс',
+    '3 рейса',
+    '11 рейсов',
+    '21 рейс',
+  ]);
+});
+
+test('the device’s language if we speak it, else English', () => {
+  expect([pickLanguage(['de', 'az', 'ru']), pickLanguage(['de', null])]).toEqual(['az', 'en']);
+});
+
+test('Azerbaijani capitals keep their dots', () => expect(capitals('gediş', 'az')).toBe('GEDİŞ'));
+
+test('thousands are grouped', () => expect(distanceText(translatorFor('en'), 2140)).toBe('2,140 km'));
+
+test('a feed’s text is never read as a template', () => {
+  const cityName = '{{number}} $t(app.name) <b>$&</b>';
+  expect(flightTitle(translatorFor('en'), flight('J2 1', { cityCode: 'XXX', cityName }))).toBe(`J2 1 to ${cityName}`);
+});
+
+test('shared text has flight, city, Baku time, terminal, gate and status, and says when it is demo data', () => {
+  const shared = flight('J2 075', { terminal: 'T2 South', gate: 4, revised: at('14:40') }, { demo: true });
+  expect(shareText(translatorFor('ru'), shared, at('10:00'))).toBe(
+    'Демо-данные · J2 075 Баку – Стамбул\nВс 1 июн, 14:40 (время Баку) · Терминал 2 Юг · Выход 4\nЗадержан (данные на 10:00)',
+  );
+});

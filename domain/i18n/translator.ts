@@ -1,0 +1,32 @@
+import { createInstance, type TFunction } from 'i18next';
+import { type Language, LANGUAGES } from '../language';
+import { az } from './az';
+import { en } from './en';
+import { ru } from './ru';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+void i18n.init({
+  resources: { en: { translation: en }, az: { translation: az }, ru: { translation: ru } },
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // The results go into text nodes and notifications, never into markup.
+  interpolation: { escapeValue: false },
+});
+
+export interface Translator {
+  t: TFunction;
+  language: Language;
+}
+
+const translators = Object.fromEntries(
+  LANGUAGES.map((language) => [language, { t: i18n.getFixedT(language), language }]),
+);
+
+export const translatorFor = (language: Language) => translators[language] as Translator;
