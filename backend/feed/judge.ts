@@ -1,0 +1,38 @@
+import { expectedTime, isFinished } from '@gyd/domain/flights/progress';
+import { addDays, bakuDate, bakuMidnight, HOUR, toMs } from '@gyd/domain/time';
+import type { Reading, Tracked } from '../flights/state';
+import { DAYS_KEPT } from '../flights/retention';
+import type { Reconciled } from './reconcile';
+import type { FeedRow, Snapshot } from './source';
+
+const FROZEN_AFTER = HOUR;
+const SEVERAL = 3;
+const WHOLE_RECORDING = 100;
+
+function scheduledWithin(rows: FeedRow[], now: number, firstDay: number, lastDay: number) {
+  const [from = 0, to = 0] = [firstDay, lastDay + 1].map((days) => bakuMidnight(addDays(bakuDate(now), days)));
+  return rows.filter((row) => toMs(row.scheduled) >= from && toMs(row.scheduled) < to);
+}
+
+/** The rows near enough to today to keep. Throws when the snapshot cannot be a real board. */
+export function usableRows({ rows, skipped }: Snapshot, now: number): FeedRow[] {
+  if (rows.length === 0)
+    throw new Error(skipped.length > 0 ? `no row is usable (${skipped[0]})` : 'the source lists no flights');
+  if (scheduledWithin(rows, now, -1, 1).length === 0)
+    throw new Error('the source lists no flight of yesterday, today or tomorrow');
+  return scheduledWithin(rows, now, -DAYS_KEPT, 2);
+}
+
+/** No row has changed for an hour, though several flights fell due in it. */
+export function isFrozen(known: Iterable<Tracked>, { changedAt }: Reading, now: number): boolean {
+  if (now - changedAt < FROZEN_AFTER) return false;
+  const fellDue = [...known].filter(({ flight, missingSince }) => {
+    const due = toMs(expectedTime(flight));
+    return missingSince === null && !isFinished(flight) && due > changedAt && due <= now;
+  });
+  return fellDue.length >= SEVERAL;
+}
+
+/** A sample feed with next to nothing in common with the stored one is another airport's day, and replaces it. */
+export const isAnotherSample = ({ scope, rows }: Snapshot, knownCount: number, { rowsMatched }: Reconciled): boolean =>
+  scope === 'sample' && Math.min(rows.length, knownCount) >= WHOLE_RECORDING && rowsMatched < rows.length / 10;
