@@ -1,0 +1,35 @@
+#!/usr/bin/env node
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { readConfig, SettingError } from './core/config';
+import { messageOf } from './core/log';
+import { demoCommand } from './demo/command';
+import { checkFeed } from './feed/check';
+import { startService } from './service';
+
+const USAGE = 'usage: airport-flight-status [demo … | feed:check …]. With no command it serves the app and API.';
+
+async function runServer() {
+  const config = readConfig(process.env);
+  const webRoot = fileURLToPath(new URL('../dist/web', import.meta.url));
+  const starting = startService(config, { webRoot: existsSync(webRoot) ? webRoot : null });
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => void (stopping ??= starting.then((service) => service.stop()).then(() => process.exit())));
+  }
+  const { url } = await starting;
+  console.log(`Airport Flight Status is at ${url}${config.feed === 'demo' ? ' with demo data' : ''}`);
+}
+
+async function run([command, ...rest]: string[]) {
+  if (command === undefined) return runServer();
+  if (command === 'demo') return console.log(await demoCommand(rest, readConfig(process.env), Date.now()));
+  if (command === 'feed:check') return checkFeed(rest, (line) => console.log(line.replace(/(?!\n)\p{Cc}/gu, ' ')));
+  if (command === '--help') return console.log(USAGE);
+  throw new SettingError(USAGE);
+}
+
+await run(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(error instanceof SettingError ? error.message : `Failed: ${messageOf(error)}`);
+  process.exitCode = 1;
+});

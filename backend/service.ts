@@ -1,0 +1,71 @@
+import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { type Clock, SECOND } from '@gyd/domain/time';
+import type { FastifyInstance } from 'fastify';
+import { type Config, SettingError } from './core/config';
+import { openDatabase } from './core/database';
+import { createHttp } from './core/http';
+import { consoleLog, type Log } from './core/log';
+import { serveWebApp } from './core/webApp';
+import { deviceRoutes } from './devices/routes';
+import type { Source } from './feed/source';
+import { Airport } from './flights/airport';
+import { flightRoutes } from './flights/routes';
+import { healthRoute } from './health';
+import { createJobs, type Jobs } from './jobs';
+import { chooseSource, chooseWeather } from './sources';
+import { weatherRoutes } from './weather/routes';
+
+/** How long start-up waits for the first read, and shutdown for requests under way. */
+const GRACE = 3 * SECOND;
+
+export interface ServiceOptions {
+  /** The folder of the app's web build. */
+  webRoot?: string | null;
+  clock?: Clock;
+  log?: Log;
+  source?: Source;
+  manual?: boolean;
+}
+
+async function listen(app: FastifyInstance, { port, host }: Config): Promise<string> {
+  await app.listen({ port, host }).catch(({ code }: NodeJS.ErrnoException) => {
+    if (code === 'EADDRINUSE') throw new SettingError(`PORT ${port} is already in use on ${host}`);
+    throw new SettingError(`${code === 'EACCES' ? `PORT ${port}` : `HOST ${host}`} cannot be listened on (${code})`);
+  });
+  return `http://${host.includes(':') ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
+}
+
+export async function startService(config: Config, options: ServiceOptions = {}) {
+  const { webRoot = null, clock = Date.now, log = consoleLog, manual = false } = options;
+  const app = await createHttp(config, log);
+  const db = await openDatabase(config);
+  let jobs: Jobs | undefined;
+
+  async function stop() {
+    const impatience = setTimeout(() => app.server.closeAllConnections(), GRACE);
+    await Promise.all([app.close(), jobs?.stop()]);
+    clearTimeout(impatience);
+    await db.destroy();
+  }
+
+  try {
+    const airport = new Airport(db, config.feed);
+    await airport.reload();
+    const source = options.source ?? chooseSource(config, clock, airport.state !== null);
+    jobs = createJobs({ config, db, airport, source, clock, log, manual });
+    const parts = { ...config, db, airport, source, jobs, clock };
+    flightRoutes(app, parts);
+    deviceRoutes(app, parts);
+    healthRoute(app, parts);
+    weatherRoutes(app, chooseWeather(config, clock), clock, log);
+    await serveWebApp(app, webRoot);
+    await Promise.race([jobs.runOnce(), sleep(GRACE, null, { ref: false })]);
+    return { url: await listen(app, config), db, jobs, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
+
+export type Service = Awaited<ReturnType<typeof startService>>;
