@@ -5,7 +5,6 @@ export const az: Translation<'one' | 'other'> = {
   app: {
     name: 'Bakı Reysləri',
     demo: 'Demo məlumat',
-    bakuTime: 'Bakı vaxtı',
     labelled: '{{text}} (Bakı vaxtı)',
     back: 'Geri',
     close: 'Bağla',
@@ -52,7 +51,6 @@ export const az: Translation<'one' | 'other'> = {
   },
   terminal: {
     label: 'Terminal',
-    halls: 'Zal',
     all: 'Hamısı',
     allSpoken: 'Bütün terminallar',
     named: 'Terminal {{name}}',
@@ -62,7 +60,6 @@ export const az: Translation<'one' | 'other'> = {
     South: 'Cənub',
     East: 'Şərq',
     West: 'Qərb',
-    selected: 'seçilib',
     flights_one: '{{count}} reys',
     flights_other: '{{count}} reys',
     delayed_one: '{{count}} gecikir',
@@ -109,6 +106,7 @@ export const az: Translation<'one' | 'other'> = {
     updated: 'yenilənib: {{time}}',
     offline: 'Oflayn – məlumatın vaxtı: {{time}}',
     error: 'Yeniləmək olmur – məlumatın vaxtı: {{time}}',
+    updating: 'Yenilənir – məlumatın vaxtı: {{time}}',
     offlineEmpty: 'İnternet bağlantısı yoxdur',
     errorEmpty: 'Reys məlumatı əlçatan deyil',
     emptyHint: 'Bu cihazda hələ heç nə saxlanmayıb. Tətbiq özü yenidən cəhd edəcək.',
@@ -146,6 +144,7 @@ export const az: Translation<'one' | 'other'> = {
       'Bu tətbiq müstəqildir, hava limanı və ya hər hansı aviaşirkətlə əlaqəli deyil. Vaxtlar dəyişə bilər, aviaşirkətinizlə dəqiqləşdirin.',
   },
   history: {
+    loading: 'Yüklənir…',
     title: 'Tarixçə',
     empty: 'Hələ dəyişiklik yoxdur.',
     unavailable: 'Tarixçəni yükləmək alınmadı.',

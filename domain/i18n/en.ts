@@ -2,7 +2,6 @@ export const en = {
   app: {
     name: 'Baku Flights',
     demo: 'Demo data',
-    bakuTime: 'Baku time',
     labelled: '{{text}} (Baku time)',
     back: 'Back',
     close: 'Dismiss',
@@ -49,7 +48,6 @@ export const en = {
   },
   terminal: {
     label: 'Terminal',
-    halls: 'Hall',
     all: 'All',
     allSpoken: 'All terminals',
     named: 'Terminal {{name}}',
@@ -59,7 +57,6 @@ export const en = {
     South: 'South',
     East: 'East',
     West: 'West',
-    selected: 'selected',
     flights_one: '{{count}} flight',
     flights_other: '{{count}} flights',
     delayed_one: '{{count}} delayed',
@@ -106,6 +103,7 @@ export const en = {
     updated: 'updated {{time}}',
     offline: 'Offline – showing data from {{time}}',
     error: 'Can’t update – showing data from {{time}}',
+    updating: 'Updating – showing data from {{time}}',
     offlineEmpty: 'You’re offline',
     errorEmpty: 'Flight information is unavailable',
     emptyHint: 'Nothing is saved on this device yet. The app keeps trying by itself.',
@@ -143,6 +141,7 @@ export const en = {
       'This app is independent and not affiliated with the airport or any airline. Times may change, so confirm with your airline.',
   },
   history: {
+    loading: 'Loading…',
     title: 'History',
     empty: 'No changes so far.',
     unavailable: 'History could not be loaded.',

@@ -5,7 +5,6 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
   app: {
     name: 'Рейсы Баку',
     demo: 'Демо-данные',
-    bakuTime: 'время Баку',
     labelled: '{{text}} (время Баку)',
     back: 'Назад',
     close: 'Закрыть',
@@ -52,7 +51,6 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
   },
   terminal: {
     label: 'Терминал',
-    halls: 'Зал',
     all: 'Все',
     allSpoken: 'Все терминалы',
     named: 'Терминал {{name}}',
@@ -62,7 +60,6 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
     South: 'Юг',
     East: 'Восток',
     West: 'Запад',
-    selected: 'выбрано',
     flights_one: '{{count}} рейс',
     flights_few: '{{count}} рейса',
     flights_many: '{{count}} рейсов',
@@ -125,6 +122,7 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
     updated: 'обновлено {{time}}',
     offline: 'Нет сети – данные на {{time}}',
     error: 'Не удаётся обновить – данные на {{time}}',
+    updating: 'Обновляем – данные на {{time}}',
     offlineEmpty: 'Нет сети',
     errorEmpty: 'Данные о рейсах недоступны',
     emptyHint: 'На этом устройстве пока ничего не сохранено. Приложение повторит попытку само.',
@@ -162,6 +160,7 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
       'Это независимое приложение, оно не связано ни с аэропортом, ни с авиакомпаниями. Время может измениться, уточняйте его в своей авиакомпании.',
   },
   history: {
+    loading: 'Загружаем…',
     title: 'История',
     empty: 'Изменений пока не было.',
     unavailable: 'Не удалось загрузить историю.',

@@ -1,0 +1,48 @@
+import { type Freshness, readFreshness } from '@gyd/domain/api/freshness';
+import { type BodyOf, type ParamsOf, type ReplyOf, type RouteName, ROUTES } from '@gyd/domain/api/routes';
+import { SECOND } from '@gyd/domain/time';
+
+export const REQUEST_TIMEOUT = 10 * SECOND;
+
+export type Failure = 'offline' | 'timeout' | 'missing' | 'error';
+export type Result<Value> =
+  { ok: true; value: Value; freshness: Freshness | undefined } | { ok: false; failure: Failure };
+
+export type Api = <Name extends RouteName>(
+  name: Name,
+  params: ParamsOf<Name>,
+  body?: BodyOf<Name>,
+) => Promise<Result<ReplyOf<Name>>>;
+
+function addressOf(path: string, params: Record<string, string>): string {
+  const query = Object.keys(params).filter((name) => !path.includes(`:${name}`));
+  const encoded = (name: string) => encodeURIComponent(params[name] ?? '');
+  const filled = path.replace(/:(\w+)/g, (_, name: string) => encoded(name));
+  return query.length > 0 ? `${filled}?${query.map((name) => `${name}=${encoded(name)}`).join('&')}` : filled;
+}
+
+/** The one place where the app touches the network. It never rejects, and trusts no reply that it has not checked. */
+export const createApi =
+  (baseUrl: string): Api =>
+  async <Name extends RouteName>(name: Name, params: ParamsOf<Name>, body?: BodyOf<Name>) => {
+    const route = ROUTES[name];
+    const timeout = new AbortController();
+    const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT);
+    let response: Response | undefined;
+    try {
+      response = await fetch(baseUrl + addressOf(route.path, params), {
+        method: route.method,
+        signal: timeout.signal,
+        credentials: 'omit',
+        ...(body && { headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) }),
+      });
+      if (!response.ok) return { ok: false, failure: response.status === 404 ? 'missing' : 'error' };
+      const { headers } = response;
+      const value = route.reply.parse(response.status === 204 ? undefined : await response.json()) as ReplyOf<Name>;
+      return { ok: true, value, freshness: readFreshness((header) => headers.get(header), Date.now()) };
+    } catch {
+      return { ok: false, failure: timeout.signal.aborted ? 'timeout' : response ? 'error' : 'offline' };
+    } finally {
+      clearTimeout(timer);
+    }
+  };

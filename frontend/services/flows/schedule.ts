@@ -1,0 +1,48 @@
+import { MINUTE, SECOND } from '@gyd/domain/time';
+import { services } from '../services';
+
+const RETRY_AFTER = [30 * SECOND, 60 * SECOND, 120 * SECOND];
+const REFRESH_EVERY = MINUTE;
+
+/** False when it failed; a number to run again in that many ms, if that is sooner than usual. */
+export type Job = () => Promise<boolean | number>;
+
+/**
+ * Runs a job now and then every minute; after a failure, in 30, 60 and then every 120 s; and at once when the app
+ * wakes. It rests in the background. Gives the function that stops it.
+ */
+export function keepFresh(job: Job, every = REFRESH_EVERY): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let failures = 0;
+  let latestRun = 0;
+
+  async function run() {
+    clearTimeout(timer);
+    const thisRun = ++latestRun;
+    const outcome = await job();
+    if (thisRun !== latestRun) return;
+    failures = outcome === false ? Math.min(failures + 1, RETRY_AFTER.length) : 0;
+    const wait =
+      RETRY_AFTER[failures - 1] ?? (typeof outcome === 'number' && outcome > 0 ? Math.min(outcome, every) : every);
+    timer = setTimeout(() => services.device.isInForeground() && void run(), wait);
+  }
+
+  void run();
+  const stopWaking = services.device.onWake(() => void run());
+  return () => {
+    latestRun++;
+    clearTimeout(timer);
+    stopWaking();
+  };
+}
+
+/** Runs a task one at a time. Calls made during a run share one more run after it, which sees the latest state. */
+export function oneAtATime<T>(task: () => Promise<T>): () => Promise<T> {
+  let running: Promise<unknown> = Promise.resolve();
+  let waiting: Promise<T> | null = null;
+  function start() {
+    waiting = null;
+    return task();
+  }
+  return () => (waiting ??= running = running.then(start, start));
+}

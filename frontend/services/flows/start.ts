@@ -1,0 +1,74 @@
+import { i18n } from '@gyd/domain/i18n/translator';
+import { create } from 'zustand';
+import { runClock, tick } from '../../stores/clock';
+import { useConnection } from '../../stores/connection';
+import { useFlights } from '../../stores/flights';
+import { followedIds, useFollows } from '../../stores/follows';
+import { currentWords, useSettings } from '../../stores/settings';
+import { services, type Services } from '../services';
+import { restoreAndKeepStores } from '../storage/persist';
+import { receiveAlert } from './alerts';
+import { dropExpired } from './following';
+import { refreshFollowed } from './refresh';
+import { syncRegistration } from './registration';
+import { keepFresh } from './schedule';
+import { syncWidgets } from './widgets';
+
+export const useIsRestored = create(() => false);
+
+/** Resolves once the stores hold what the device saved. */
+export const restored = new Promise<void>((resolve) => useIsRestored.subscribe(() => resolve()));
+
+function applySettings() {
+  const words = currentWords();
+  if (i18n.language !== words.language) void i18n.changeLanguage(words.language);
+  services.push.configure(useSettings.getState().alerts, words);
+}
+
+/** The part of the app that needs no screen. */
+export async function startApp(adapters: Services): Promise<void> {
+  Object.assign(services, adapters);
+  services.push.onMessage((message) => restored.then(() => receiveAlert(message)));
+  await restoreAndKeepStores();
+  applySettings();
+  useSettings.subscribe(applySettings);
+  useIsRestored.setState(true);
+}
+
+/** Keeps the registration in line, starting over at once whenever what it should hold changes. */
+function keepRegistered(): () => void {
+  const wanted = () => JSON.stringify([followedIds(), currentWords().language, useFlights.getState().demo]);
+  let [last, stop] = [wanted(), keepFresh(syncRegistration)];
+  function restart() {
+    stop();
+    [last, stop] = [wanted(), keepFresh(syncRegistration)];
+  }
+  const stops = [
+    ...[useFollows, useSettings, useFlights].map((store) => store.subscribe(() => wanted() !== last && restart())),
+    services.push.onTokenChange(restart),
+    // A request that works again is as good a sign of a connection as any.
+    useConnection.subscribe(({ failures, registrationFailed }, before) => {
+      if (registrationFailed && Object.keys(before.failures).some((key) => before.failures[key] && !failures[key]))
+        restart();
+    }),
+  ];
+  return () => [stop, ...stops].forEach((it) => it());
+}
+
+/** The work that goes on while the app has a screen. Gives the function that ends it. */
+export function runWhileOpen(): () => void {
+  const stops = [
+    runClock(),
+    services.device.onWake(tick),
+    keepRegistered(),
+    ...[useFollows, useSettings, useFlights].map((store) => store.subscribe(() => void syncWidgets())),
+    keepFresh(async () => {
+      // The refresh comes first: a flight that looks long gone may only have been put off by a day.
+      const outcome = await refreshFollowed();
+      dropExpired();
+      void syncWidgets();
+      return outcome;
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,25 @@
+import { useFlights } from '../../stores/flights';
+import { followedIds, markFollows, useFollows } from '../../stores/follows';
+import { currentWords } from '../../stores/settings';
+import { type Glance, glanceOf } from '../../widgets/glance';
+import { services } from '../services';
+import { oneAtATime } from './schedule';
+
+export function currentGlance(): Glance {
+  const { watched } = useFlights.getState();
+  return glanceOf(
+    followedIds().flatMap((id) => watched[id] ?? []),
+    currentWords(),
+    Date.now(),
+  );
+}
+
+export const syncWidgets = oneAtATime(async () => {
+  if (!services.widgets) return;
+  const known = Object.fromEntries(
+    useFollows.getState().follows.flatMap((it) => (it.liveActivityId ? [[it.flightId, it.liveActivityId]] : [])),
+  );
+  // The widgets say how old they are, and the next refresh tries again.
+  const running = await services.widgets.show(currentGlance(), known).catch(() => known);
+  markFollows('liveActivityId', (flightId) => running[flightId] ?? null);
+});

@@ -1,0 +1,67 @@
+import type { AlertMessage } from '@gyd/domain/alerts/alert';
+import { MINUTE, SECOND, toMs } from '@gyd/domain/time';
+import * as z from 'zod/mini';
+import type { Services } from '../services';
+import { createSignal } from '../signal';
+import { readRecord, writeRecord } from '../storage/records';
+import type { Permission, PushService } from './pushService';
+
+const READ_EVERY = 2 * SECOND;
+const READ_AFTER_FAILURE = 30 * SECOND;
+/** An alert older than this when the page comes back is history, not news. */
+const NEWS_FOR = 15 * MINUTE;
+
+const installSchema = z.object({ token: z.string(), lastSeen: z.nullable(z.string()) });
+
+export interface LocalPushParts extends Pick<Services, 'api' | 'device'> {
+  /** No messages are asked for until the server knows the token. */
+  isRegistered: () => boolean;
+}
+
+function newToken(): string {
+  const bytes = crypto.getRandomValues(new Uint8Array(16));
+  return `local:${[...bytes].map((byte) => byte.toString(16).padStart(2, '0')).join('')}`;
+}
+
+/** Has one fixed token for each install, and reads what the server's local sender recorded for it. */
+export function createLocalPush({ api, device, isRegistered }: LocalPushParts, permission: () => Permission) {
+  const messages = createSignal<AlertMessage>();
+  let install: z.infer<typeof installSchema> | undefined;
+  let nextReadAt = 0;
+
+  /** Read from storage each time, since another tab shares it. */
+  async function currentInstall() {
+    const stored = await readRecord('localPush', installSchema);
+    install = stored ?? install ?? { token: newToken(), lastSeen: null };
+    if (!stored) await writeRecord('localPush', install);
+    return install;
+  }
+
+  async function readMessages() {
+    if (!isRegistered() || !device.isInForeground() || Date.now() < nextReadAt) return;
+    nextReadAt = Date.now() + READ_AFTER_FAILURE;
+    const { token, lastSeen } = await currentInstall();
+    const result = await api('messages', { token });
+    if (!result.ok) return;
+    const unseen = result.value.slice(result.value.findIndex(({ id }) => id === lastSeen) + 1);
+    const newest = unseen.at(-1);
+    if (newest) await writeRecord('localPush', (install = { token, lastSeen: newest.id }));
+    nextReadAt = 0;
+    for (const message of unseen) if (Date.now() - toMs(message.at) < NEWS_FOR) void messages.emit(message);
+  }
+
+  const timer = setInterval(() => void readMessages(), READ_EVERY);
+  device.onWake(() => (nextReadAt = 0));
+
+  const service: PushService = {
+    requestPermission: () => Promise.resolve(permission()),
+    getPermission: () => Promise.resolve(permission()),
+    getToken: async () => (await currentInstall()).token,
+    onMessage: messages.on,
+    onTokenChange: () => () => {},
+    onOpen: () => () => {},
+    present: () => Promise.resolve(),
+    configure: () => {},
+  };
+  return { ...service, emit: messages.emit, stop: () => clearInterval(timer) };
+}

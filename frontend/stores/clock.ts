@@ -1,0 +1,21 @@
+import { bakuDate, MINUTE, SECOND } from '@gyd/domain/time';
+import { create } from 'zustand';
+
+const TICK = 10 * SECOND;
+
+export const useClock = create(() => ({ now: Date.now() }));
+
+export const tick = () => useClock.setState({ now: Date.now() });
+
+/** Ticks on the clock's own ten seconds, so that a minute or a day turns on time. */
+export function runClock(): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  (function next() {
+    tick();
+    timer = setTimeout(next, TICK - (Date.now() % TICK));
+  })();
+  return () => clearTimeout(timer);
+}
+
+export const useMinute = () => useClock(({ now }) => now - (now % MINUTE));
+export const useToday = () => useClock(({ now }) => bakuDate(now));
