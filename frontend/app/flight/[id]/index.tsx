@@ -1,0 +1,2 @@
+export { DetailScreen as default } from '../../../components/detail/DetailScreen';
+export { CrashScreen as ErrorBoundary } from '../../../components/navigation/DeadEnds';

@@ -1,0 +1,121 @@
+import type { Chip } from '@gyd/domain/board/chips';
+import type { BoardView } from '@gyd/domain/board/view';
+import { type Building, buildingCode } from '@gyd/domain/flights/terminal';
+import { buildingName, hallName } from '@gyd/domain/i18n/phrases';
+import { Fragment, useCallback, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useWords } from '../../hooks/useWords';
+import { chooseTerminal } from '../../stores/settings';
+import { radius, space } from '../../theme/scales';
+import { usePalette } from '../../theme/usePalette';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/** How much of the chips before the chosen one stays in view. */
+const LEAD_IN = 96;
+
+interface Props {
+  view: BoardView;
+  chosen: Building | null;
+  /** False while there is no board to count. */
+  hasCounts: boolean;
+}
+
+export function TerminalChips({ view, chosen, hasCounts }: Props) {
+  const palette = usePalette();
+  const words = useWords();
+  const { t } = words;
+  const scroller = useRef<ScrollView>(null);
+  const row = useRef<View>(null);
+  const chosenChip = useRef<View>(null);
+  const chosenCode = chosen && buildingCode(chosen);
+
+  const revealChosen = useCallback(() => {
+    if (row.current)
+      chosenChip.current?.measureLayout(row.current, (x) =>
+        scroller.current?.scrollTo({ x: Math.max(0, x - LEAD_IN), animated: false }),
+      );
+  }, []);
+  useEffect(revealChosen, [chosenCode, revealChosen]);
+
+  function chip(building: Building | null, count: number) {
+    const code = building && buildingCode(building);
+    const hall = building?.terminalHall;
+    const isLit = code === chosenCode || code === chosen?.terminal;
+    const name = building ? buildingName(words, building) : t('terminal.allSpoken');
+    const ink = isLit ? 'page' : 'text';
+    return (
+      <Touchable
+        key={code}
+        ref={code === chosenCode ? chosenChip : undefined}
+        testID={`terminal-chip-${code?.replaceAll(' ', '-') ?? 'all'}`}
+        role="tab"
+        aria-selected={isLit}
+        aria-label={hasCounts ? `${name}, ${t('terminal.flights', { count })}` : name}
+        onPress={() => chooseTerminal(hall && isLit ? { terminal: building.terminal, terminalHall: null } : building)}
+        style={[
+          styles.chip,
+          hall ? styles.hall : null,
+          { backgroundColor: palette[isLit ? 'text' : hall ? 'page' : 'chip'], borderColor: palette.outline },
+        ]}
+      >
+        <Text type="control" color={ink}>
+          {hall ? hallName(words, hall) : (code ?? t('terminal.all'))}
+        </Text>
+        {hasCounts && (
+          <Text type="secondary" color={isLit ? ink : 'soft'} tabular>
+            {count}
+          </Text>
+        )}
+      </Touchable>
+    );
+  }
+  const withHalls = ({ building, count }: Chip) => (
+    <Fragment key={building.terminal}>
+      {chip(building, count)}
+      {building.terminal === chosen?.terminal && view.halls.length > 0 && (
+        <>
+          <View style={[styles.divider, { backgroundColor: palette.outline }]} />
+          {view.halls.map((hall) => chip(hall.building, hall.count))}
+        </>
+      )}
+    </Fragment>
+  );
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={revealChosen}
+      style={{ backgroundColor: palette.page }}
+    >
+      <View ref={row} role="tablist" aria-label={t('terminal.label')} style={styles.row}>
+        {chip(null, view.total)}
+        {view.terminals.map(withHalls)}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+    paddingVertical: space.sm,
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 11,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
+  hall: { paddingHorizontal: 9 },
+  divider: { width: 1, height: space.lg },
+});

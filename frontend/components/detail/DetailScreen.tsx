@@ -1,0 +1,93 @@
+import { momentText, shareText } from '@gyd/domain/i18n/phrases';
+import type { Translator } from '@gyd/domain/i18n/translator';
+import { useDeferredValue } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useFlight } from '../../hooks/useFlight';
+import { useWords } from '../../hooks/useWords';
+import { share } from '../../services/platform/share';
+import { useMinute } from '../../stores/clock';
+import type { Watched } from '../../stores/flights';
+import { showToast } from '../../stores/toasts';
+import { space } from '../../theme/scales';
+import { BoardingPass } from '../flight/BoardingPass';
+import { FreshnessBanner } from '../flight/FreshnessBanner';
+import { MapThumbnail } from '../map/MapThumbnail';
+import { goBack } from '../navigation/links';
+import { BackHeader, Screen } from '../navigation/Screen';
+import { RoundButton } from '../ui/Button';
+import { Strip } from '../ui/Strip';
+import { Text } from '../ui/Text';
+import { Advice } from './Advice';
+import { FollowBar } from './FollowBar';
+import { History } from './History';
+import { NoFlight } from './NoFlight';
+import { Timeline } from './Timeline';
+import { WeatherTiles } from './WeatherTiles';
+
+async function shareFlight(words: Translator, { flight, freshness }: Watched) {
+  const outcome = await share(shareText(words, flight, freshness.fetchedAt));
+  if (outcome !== 'done') showToast({ text: words.t(outcome === 'copied' ? 'detail.copied' : 'detail.shareFailed') });
+}
+
+function Details({ watched: { flight, history }, hasFailed }: { watched: Watched; hasFailed: boolean }) {
+  const words = useWords();
+  const now = useMinute();
+  // What lies below the fold waits a frame, so that the pass shows at once.
+  const isSettled = useDeferredValue(true, false);
+  return (
+    <>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        {flight.unconfirmedSince && (
+          <Strip
+            tone="grey"
+            icon="help-circle-outline"
+            text={words.t('detail.unconfirmed', { time: momentText(words, flight.unconfirmedSince, now) })}
+          />
+        )}
+        <BoardingPass flight={flight} />
+        <Advice flight={flight} />
+        <Timeline flight={flight} />
+        {isSettled && (
+          <>
+            <MapThumbnail flight={flight} />
+            <WeatherTiles flight={flight} />
+            <History flight={flight} entries={history} hasFailed={hasFailed} />
+            <Text type="secondary" color="faint" style={styles.note}>
+              {words.t('detail.disclaimer')}
+            </Text>
+          </>
+        )}
+      </ScrollView>
+      <FollowBar flight={flight} />
+    </>
+  );
+}
+
+export function DetailScreen() {
+  const words = useWords();
+  const { watched, failure, refresh } = useFlight();
+  return (
+    <Screen>
+      <BackHeader title={watched?.flight.airlineName ?? words.t('detail.title')} onBack={() => goBack()}>
+        {watched && (
+          <RoundButton
+            icon="share-outline"
+            label={words.t('detail.share')}
+            onPress={() => void shareFlight(words, watched)}
+          />
+        )}
+      </BackHeader>
+      <FreshnessBanner received={watched} failure={failure} />
+      {watched ? (
+        <Details key={watched.flight.id} watched={watched} hasFailed={failure !== undefined} />
+      ) : (
+        <NoFlight failure={failure} retry={refresh} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.gutter, paddingBottom: space.lg, gap: space.md },
+  note: { marginTop: space.sm },
+});

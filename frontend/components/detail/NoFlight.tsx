@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import { useWords } from '../../hooks/useWords';
+import type { Failure } from '../../services/api/transport';
+import { NothingYet } from '../flight/FreshnessBanner';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+
+/** Stands in for a linked flight that is loading, out of reach, or does not exist. */
+export function NoFlight({ failure, retry }: { failure: Failure | undefined; retry: () => unknown }) {
+  const { t } = useWords();
+  if (failure !== 'missing') return <NothingYet failure={failure} retry={retry} />;
+  return (
+    <EmptyState icon="airplane-outline" title={t('detail.notFound')} hint={t('detail.notFoundHint')}>
+      <Button label={t('app.toBoard')} onPress={() => router.dismissTo('/')} />
+    </EmptyState>
+  );
+}

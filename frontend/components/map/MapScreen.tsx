@@ -1,0 +1,54 @@
+import { flightPath } from '@gyd/domain/flights/id';
+import { remainingKm, trustedPosition } from '@gyd/domain/flights/progress';
+import { distanceText, flightTitle, inBakuTime } from '@gyd/domain/i18n/phrases';
+import { bakuClock } from '@gyd/domain/time';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFlight } from '../../hooks/useFlight';
+import { useWords } from '../../hooks/useWords';
+import { useMinute } from '../../stores/clock';
+import { space } from '../../theme/scales';
+import { NoFlight } from '../detail/NoFlight';
+import { FreshnessBanner } from '../flight/FreshnessBanner';
+import { goBack } from '../navigation/links';
+import { BackHeader, Screen } from '../navigation/Screen';
+import { Text } from '../ui/Text';
+import { RouteMap } from './RouteMap';
+
+export function MapScreen() {
+  const words = useWords();
+  const { t } = words;
+  const now = useMinute();
+  const { bottom } = useSafeAreaInsets();
+  const { watched, failure, refresh } = useFlight();
+  const flight = watched?.flight;
+  const position = flight && trustedPosition(flight, now);
+  const km = flight ? remainingKm(flight, now) : null;
+  return (
+    <Screen>
+      <BackHeader
+        title={flight ? flightTitle(words, flight) : t('map.title')}
+        onBack={() => goBack(flight && flightPath(flight.id))}
+      />
+      <FreshnessBanner received={watched} failure={failure} />
+      {flight ? (
+        <View style={[styles.content, { paddingBottom: Math.max(bottom, space.gutter) }]}>
+          <RouteMap flight={flight} style={styles.map} />
+          {km !== null && <Text type="card">{t('flight.toGo', { distance: distanceText(words, km) })}</Text>}
+          {position && (
+            <Text type="secondary" color="soft">
+              {inBakuTime(words, t('map.aircraft', { time: bakuClock(position.updatedAt) }))}
+            </Text>
+          )}
+        </View>
+      ) : (
+        <NoFlight failure={failure} retry={refresh} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, paddingHorizontal: space.gutter },
+  map: { flex: 1, marginBottom: space.sm },
+});

@@ -1,0 +1,66 @@
+import type { Point } from '@gyd/domain/reference/places';
+import { geoInterpolate, geoMercator, geoPath, type GeoPermissibleObjects } from 'd3-geo';
+import { feature } from 'topojson-client';
+import coarse from 'world-atlas/land-110m.json';
+import fine from 'world-atlas/land-50m.json';
+
+type Topology = Parameters<typeof feature>[0];
+
+const MARGIN = 48;
+/** The land shapes have no more detail than this scale shows. */
+const LARGEST_SCALE = 1800;
+/** Past this scale the coarse shapes look angular. */
+const COARSE_UP_TO = 700;
+
+const decoded = new Map<unknown, GeoPermissibleObjects>();
+
+function landAt(scale: number): GeoPermissibleObjects {
+  const topology = (scale > COARSE_UP_TO ? fine : coarse) as unknown as Topology;
+  if (!decoded.has(topology))
+    decoded.set(topology, feature(topology, topology.objects.land as Topology['objects'][string]));
+  return decoded.get(topology) as GeoPermissibleObjects;
+}
+
+const lonLat = ({ lon, lat }: Point): [number, number] => [lon, lat];
+
+/** A great-circle route over the land, as SVG paths that fill a box. */
+export function drawRoute(from: Point, to: Point, width: number, height: number) {
+  const route: GeoPermissibleObjects = { type: 'LineString', coordinates: [lonLat(from), lonLat(to)] };
+  const [middleLon, middleLat] = geoInterpolate(lonLat(from), lonLat(to))(0.5);
+  const projection = geoMercator()
+    .rotate([-middleLon, 0])
+    .fitExtent(
+      [
+        [MARGIN, MARGIN],
+        [width - MARGIN, height - MARGIN],
+      ],
+      route,
+    );
+  if (projection.scale() > LARGEST_SCALE)
+    projection
+      .center([0, middleLat])
+      .translate([width / 2, height / 2])
+      .scale(LARGEST_SCALE);
+  const path = geoPath(
+    projection.clipExtent([
+      [-1, -1],
+      [width + 1, height + 1],
+    ]),
+  ).digits(1);
+
+  function place(point: Point) {
+    const [x = 0, y = 0] = projection(lonLat(point)) ?? [];
+    return { x, y };
+  }
+
+  /** The aircraft's spot, and the degrees clockwise from east in which its destination lies. */
+  function placeAircraft(position: Point) {
+    const [lon, lat] = geoInterpolate(lonLat(position), lonLat(to))(0.02);
+    const [here, ahead] = [place(position), place({ lon, lat })];
+    return { ...here, heading: (Math.atan2(ahead.y - here.y, ahead.x - here.x) * 180) / Math.PI };
+  }
+
+  const land = path(landAt(projection.scale())) ?? '';
+  projection.precision(0.1);
+  return { land, route: path(route) ?? '', ends: [place(from), place(to)] as const, placeAircraft };
+}
