@@ -1,0 +1,93 @@
+import type { ExpoConfig } from 'expo/config';
+// Expo reads this file with plain Node, which needs a loader for the TypeScript that it imports.
+import 'tsx/cjs';
+import { DEFAULT_APP_ID } from '../domain/appId';
+import { az } from '../domain/i18n/az';
+import { en } from '../domain/i18n/en';
+import { ru } from '../domain/i18n/ru';
+import { version } from '../package.json';
+import { dark } from './theme/palettes';
+
+// All of these are the publisher's to supply at build time.
+const {
+  APP_ID = DEFAULT_APP_ID,
+  APPLE_TEAM_ID,
+  GOOGLE_SERVICES_FILE,
+} = process.env as Record<string, string | undefined>;
+
+const widget = { name: 'NextFlight', description: en.widget.description };
+
+const config: ExpoConfig = {
+  name: en.app.name,
+  slug: 'airport-flight-status',
+  version,
+  scheme: 'bakuflights',
+  icon: './assets/icon.png',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  locales: Object.fromEntries(
+    Object.entries({ en, az, ru }).map(([language, { app }]) => [
+      language,
+      { ios: { CFBundleDisplayName: app.name }, android: { app_name: app.name } },
+    ]),
+  ),
+  ios: { bundleIdentifier: APP_ID, appleTeamId: APPLE_TEAM_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  android: {
+    package: APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_FILE,
+    // A backup would carry the follows off the device, and restore one phone's push token onto another.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-foreground.png',
+      backgroundColor: dark.page,
+    },
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-localization',
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: dark.accentFill, enableBackgroundRemoteNotifications: true },
+    ],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APP_ID}.widgets`,
+        groupIdentifier: `group.${APP_ID}`,
+        widgets: [
+          {
+            ...widget,
+            displayName: en.widget.name,
+            supportedFamilies: ['systemSmall', 'systemMedium', 'accessoryRectangular'],
+          },
+        ],
+      },
+    ],
+    '@bacons/apple-targets',
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            ...widget,
+            label: en.widget.name,
+            minWidth: '180dp',
+            minHeight: '110dp',
+            targetCellWidth: 3,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal|vertical',
+            updatePeriodMillis: 1_800_000,
+          },
+        ],
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,39 @@
+import { FlexWidget, TextWidget, type TextWidgetStyle } from 'react-native-android-widget';
+import { radius, space } from '../../theme/scales';
+import type { Card } from '../glance';
+
+const line = (text: string, style: TextWidgetStyle) => (
+  <TextWidget text={text} maxLines={1} truncate="END" style={style} />
+);
+
+/** Drawn by the widget library, not by React: it can use no hooks. */
+export function NextFlightWidget({ card: { url, background, ink, faint, title, flight } }: { card: Card }) {
+  const spoken = [flight?.label, title, flight?.when, flight?.place, flight?.status, flight?.asOf]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <FlexWidget
+      clickAction="OPEN_URI"
+      clickActionData={{ uri: url }}
+      accessibilityLabel={spoken}
+      style={{
+        width: 'match_parent',
+        height: 'match_parent',
+        justifyContent: 'center',
+        padding: space.md,
+        borderRadius: radius.card,
+        backgroundColor: background,
+      }}
+    >
+      {line(title, { fontSize: 14, fontWeight: '600', color: ink })}
+      {flight && line(flight.when, { fontSize: 18, fontWeight: '800', color: ink })}
+      {flight && line(flight.place, { fontSize: 14, fontWeight: '600', color: ink })}
+      {flight && line(flight.status, { fontSize: 14, fontWeight: '600', color: flight.color })}
+      {flight &&
+        line([flight.label, flight.asOf, flight.isStale && flight.staleNote].filter(Boolean).join(' · '), {
+          fontSize: 12,
+          color: faint,
+        })}
+    </FlexWidget>
+  );
+}
