@@ -180,7 +180,7 @@ export const az: Translation<'one' | 'other'> = {
     emptyHint: 'Tabloda istənilən reysi açın və «İzlə» düyməsinə toxunun.',
     later: 'Sonra',
     earlier: 'Əvvəl',
-    unfollowNamed: '{{number}} reysini izləməyi dayandır',
+    unfollowNamed: 'İzləmə: {{number}}',
     unfollowed: '{{number}} artıq izlənilmir',
     undo: 'Geri al',
     limit: 'Ən çox {{limit}} reys izləyə bilərsiniz. Yenisi üçün birini silin.',

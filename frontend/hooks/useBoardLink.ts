@@ -46,6 +46,8 @@ export function useBoardLink(): void {
       query: '',
     }));
     if (terminal !== undefined) openTerminal(String(terminal));
-    setParams({ day: undefined, direction: undefined, terminal: undefined });
+    // On a cold start the navigator takes no change until it has mounted.
+    const timer = setTimeout(() => setParams({ day: undefined, direction: undefined, terminal: undefined }));
+    return () => clearTimeout(timer);
   }, [day, direction, terminal, setParams]);
 }

@@ -7,6 +7,7 @@ import { useWords } from '../../hooks/useWords';
 import { space } from '../../theme/scales';
 import { FlightRow } from '../flight/FlightRow';
 import { FreshnessBanner } from '../flight/FreshnessBanner';
+import { openFlight } from '../navigation/links';
 import { Screen } from '../navigation/Screen';
 import { useTabBarClearance } from '../navigation/TabBar';
 import { BoardControls } from './BoardControls';
@@ -14,6 +15,7 @@ import { BoardNotes } from './BoardNotes';
 import { BoardScroller, BoardTop } from './BoardScroller';
 import { Disclosure } from './Disclosure';
 import { NoRows } from './NoRows';
+import { restoreReadingOrder } from './readingOrder';
 import { TerminalChips } from './TerminalChips';
 import { type Item, keyOf, useListPlace } from './useListPlace';
 
@@ -53,7 +55,8 @@ export function BoardScreen() {
         />
       );
     }
-    if (item !== 'notes') return <FlightRow flight={item} words={words} isFollowed={followedIds.includes(item.id)} />;
+    if (item !== 'notes')
+      return <FlightRow onOpen={openFlight} flight={item} words={words} isFollowed={followedIds.includes(item.id)} />;
     // With no rows, the ways out of a search are the empty state's own buttons.
     const notes = view.notes.filter(({ kind }) => hasRows || (kind !== 'elsewhere' && kind !== 'offer'));
     return (
@@ -82,10 +85,15 @@ export function BoardScreen() {
           data={items}
           keyExtractor={keyOf}
           getItemType={typeOf}
-          renderItem={({ item }) => <View style={styles.item}>{content(item)}</View>}
+          renderItem={({ item }) => (
+            <View testID="board-cell" style={styles.item}>
+              {content(item)}
+            </View>
+          )}
           renderScrollComponent={BoardScroller}
           drawDistance={250}
           onScroll={notePlace}
+          onCommitLayoutEffect={restoreReadingOrder}
           scrollEventThrottle={16}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

@@ -51,7 +51,7 @@ export function TerminalChips({ view, chosen, hasCounts }: Props) {
         testID={`terminal-chip-${code?.replaceAll(' ', '-') ?? 'all'}`}
         role="tab"
         aria-selected={isLit}
-        aria-label={hasCounts ? `${name}, ${t('terminal.flights', { count })}` : name}
+        spoken={hasCounts ? `${name}, ${t('terminal.flights', { count })}` : name}
         onPress={() => chooseTerminal(hall && isLit ? { terminal: building.terminal, terminalHall: null } : building)}
         style={[
           styles.chip,

@@ -16,7 +16,6 @@ import { memo } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { radius, size, space } from '../../theme/scales';
 import { usePalette } from '../../theme/usePalette';
-import { openFlight } from '../navigation/links';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -26,12 +25,13 @@ import { StatusPill } from './StatusPill';
 interface Props {
   flight: Flight;
   words: Translator;
+  onOpen: (id: string) => void;
   isFollowed?: boolean;
   /** Set in My Flights, where days and directions mix and a button takes the row's corner. */
   context?: { date: string | null; distance: string | null };
 }
 
-export const FlightRow = memo(function FlightRow({ flight, words, isFollowed, context }: Props) {
+export const FlightRow = memo(function FlightRow({ flight, words, isFollowed, context, onOpen }: Props) {
   const palette = usePalette();
   const { t, language } = words;
   const departs = flight.direction === 'dep';
@@ -58,8 +58,8 @@ export const FlightRow = memo(function FlightRow({ flight, words, isFollowed, co
   return (
     <Touchable
       testID="flight-row"
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => openFlight(flight.id)}
+      spoken={spoken.filter(Boolean).join(', ')}
+      onPress={() => onOpen(flight.id)}
       style={[styles.row, { borderColor: palette.outline }]}
     >
       <View style={styles.times}>

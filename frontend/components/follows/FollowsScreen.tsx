@@ -12,7 +12,7 @@ import { useFollows } from '../../stores/follows';
 import { BoardingPass } from '../flight/BoardingPass';
 import { FlightRow } from '../flight/FlightRow';
 import { FreshnessBanner } from '../flight/FreshnessBanner';
-import { openBoard, openFlight } from '../navigation/links';
+import { openBoard } from '../navigation/links';
 import { Screen, ScreenTitle, TabScroll } from '../navigation/Screen';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -36,7 +36,7 @@ function Rows({ title, flights, now }: { title: string; flights: Flight[]; now: 
         };
         return (
           <Unfollowable key={flight.id} id={flight.id} isRow>
-            <FlightRow flight={flight} words={words} context={context} />
+            {(open) => <FlightRow flight={flight} words={words} context={context} onOpen={open} />}
           </Unfollowable>
         );
       })}
@@ -73,9 +73,11 @@ export function FollowsScreen() {
         )}
         {next && (
           <Unfollowable key={next.id} id={next.id}>
-            <Touchable onPress={() => openFlight(next.id)}>
-              <BoardingPass flight={next} />
-            </Touchable>
+            {(open) => (
+              <Touchable onPress={open}>
+                <BoardingPass flight={next} />
+              </Touchable>
+            )}
           </Unfollowable>
         )}
         <Rows title={t('follows.later')} flights={rest.filter((flight) => !isOver(flight, now))} now={now} />
@@ -84,12 +86,14 @@ export function FollowsScreen() {
           .filter((id) => !watched[id])
           .map((id) => (
             <Unfollowable key={id} id={id}>
-              <Card>
-                <Text type="row">{parseFlightId(id)?.number}</Text>
-                <Text type="secondary" color="soft">
-                  {t('follows.noData')}
-                </Text>
-              </Card>
+              {() => (
+                <Card>
+                  <Text type="row">{parseFlightId(id)?.number}</Text>
+                  <Text type="secondary" color="soft">
+                    {t('follows.noData')}
+                  </Text>
+                </Card>
+              )}
             </Unfollowable>
           ))}
       </TabScroll>

@@ -6,6 +6,7 @@ import { useWords } from '../../hooks/useWords';
 import { unfollowWithUndo } from '../../services/flows/following';
 import { space } from '../../theme/scales';
 import { usePalette } from '../../theme/usePalette';
+import { openFlight } from '../navigation/links';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -16,7 +17,8 @@ interface Props {
   id: string;
   /** The button is an icon in the row's corner, rather than a line of its own. */
   isRow?: boolean;
-  children: ReactNode;
+  /** Is given the way to open the flight. */
+  children: (open: () => void) => ReactNode;
 }
 
 /** A followed flight that a swipe to the left unfollows, with a button that does the same. */
@@ -38,7 +40,8 @@ export function Unfollowable({ id, isRow, children }: Props) {
         )
         .onFinalize(() => {
           shift.setValue(0);
-          setIsSwiping(false);
+          // A mouse's release also counts as a click, which must still find the swipe under way.
+          setTimeout(setIsSwiping, 50, false);
         }),
     [id, shift],
   );
@@ -52,8 +55,7 @@ export function Unfollowable({ id, isRow, children }: Props) {
       )}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={{ backgroundColor: page, transform: [{ translateX: shift }] }}>
-          {/* Otherwise a mouse's release would also count as a click on the flight. */}
-          <View style={isSwiping && styles.untouchable}>{children}</View>
+          {children(() => isSwiping || openFlight(id))}
         </Animated.View>
       </GestureDetector>
       <Touchable
@@ -74,7 +76,6 @@ export function Unfollowable({ id, isRow, children }: Props) {
 
 const styles = StyleSheet.create({
   behind: { position: 'absolute', inset: 0, alignItems: 'flex-end', justifyContent: 'center', padding: space.lg },
-  untouchable: { pointerEvents: 'none' },
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', alignSelf: 'flex-end', gap: 6 },
   corner: { position: 'absolute', right: 0, bottom: 0 },
 });

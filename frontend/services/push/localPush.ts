@@ -61,7 +61,8 @@ export function createLocalPush({ api, device, isRegistered }: LocalPushParts, p
     onTokenChange: () => () => {},
     onOpen: () => () => {},
     present: () => Promise.resolve(),
-    configure: () => {},
+    // Making the token at launch keeps two tabs from each making their own at a first follow.
+    configure: () => void currentInstall(),
   };
   return { ...service, emit: messages.emit, stop: () => clearInterval(timer) };
 }

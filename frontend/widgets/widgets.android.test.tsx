@@ -1,0 +1,12 @@
+import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widget-tree';
+import { ms } from '../../testing/flights';
+import { GLANCE_CASES } from '../../testing/glances';
+import { NextFlightWidget } from './android/NextFlightWidget';
+import { glanceOf } from './glance';
+
+test.each(GLANCE_CASES)('$language, $state: the Home Screen', ({ followed, words, texts, color }) => {
+  const [{ card }] = glanceOf(followed, words, ms('10:00')).timeline;
+  const tree = buildWidgetTree(<NextFlightWidget card={card} />);
+  expect(tree.props).toMatchObject({ clickAction: 'OPEN_URI', clickActionData: { uri: card.url } });
+  for (const text of [...texts, color]) expect(JSON.stringify(tree.children)).toContain(text);
+});

@@ -1,0 +1,105 @@
+import { expect } from '@playwright/test';
+import { at, idOf, ms, row } from '../flights';
+import { loopback } from '../scratch';
+import { test } from './app';
+
+const arrival = (fields) => row('J2 1', { direction: 'arr', ...fields });
+const position = { lat: 41.67, lon: 44.95, updatedAt: at('10:00') };
+const [DEPARTURE, ARRIVAL] = [`/flight/${idOf('J2 1')}`, `/flight/${idOf('J2 1', 'arr')}`];
+
+test('a link opens a flight cold, it refreshes itself, and Back leads to the board', async ({ open }) => {
+  const app = await open([row('J2 1', { status: 'checkin_open', checkInOpen: at('09:50') })], { path: DEPARTURE });
+  await expect(app.byId('gate-sign')).toHaveText('GATE—');
+  await expect(app.byId('timeline')).toContainText('Check-in open09:50');
+  await expect(app.text('not affiliated with the airport')).toBeVisible();
+  await expect(app.text('No changes so far.')).toBeVisible();
+  await app.server.change('J2 1', { gate: 'A5' });
+  await app.server.change('J2 1', { revised: at('14:40') });
+  await app.moveTo(ms('10:01'));
+  await expect(app.byId('history-entry')).toHaveText([/14:00 → 14:40/, /A5Gate/]);
+  await app.back();
+  await expect(app.row('J2 1')).toContainText('Gate A5');
+});
+
+test('a link to nothing offers the board', async ({ open }) => {
+  const app = await open([row('J2 1')]);
+  for (const [path, title] of [
+    [`/flight/${idOf('J2 9')}`, 'Flight not found'],
+    ['/flight/constructor', 'Flight not found'],
+    ['/nowhere', 'This page doesn’t exist'],
+  ]) {
+    await app.goTo(path);
+    await expect(app.text(title)).toBeVisible();
+    await app.button('Go to the board').click();
+    await expect(app.row('J2 1')).toBeVisible();
+  }
+});
+
+test('the distance goes with an old position, and gives way to the landing time', async ({ open }) => {
+  const app = await open([arrival({ status: 'en_route', position })], { path: ARRIVAL });
+  await expect(app.byId('map-aircraft')).toBeVisible();
+  await app.moveTo(ms('10:12'));
+  await expect(app.text('Remaining distance: Not available')).toBeVisible();
+  await expect(app.byId('map-aircraft')).toHaveCount(0);
+  await app.server.change('J2 1', { status: 'landed', actual: at('10:12') });
+  await app.moveTo(ms('10:14'));
+  await expect(app.byId('advice')).toContainText('Landed 10:12');
+});
+
+test('a diverted arrival with an actual time is diverted, with no landing and no distance', async ({ open, page }) => {
+  const app = await open([arrival({ status: 'diverted', actual: at('09:55'), position })], { path: ARRIVAL });
+  await expect(app.byId('status')).toHaveText('Diverted');
+  await expect(page.getByRole('main')).not.toContainText(/Landed|km|distance/);
+});
+
+for (const cityCode of ['GYD', 'ZZZ']) {
+  test(`a flight to ${cityCode} gets the map’s placeholder, and no NaN`, async ({ open, page }) => {
+    const app = await open([arrival({ cityCode, status: 'en_route', position })], { path: ARRIVAL });
+    await expect(app.text('No map for this route')).toBeVisible();
+    await expect(app.byId('map-route')).toHaveCount(0);
+    expect(await page.locator('#root').innerHTML()).not.toContain('NaN');
+  });
+}
+
+test('the map stays out of the board’s load, and works offline', async ({ open, page }) => {
+  const scripts = [];
+  page.on('request', (request) => request.resourceType() === 'script' && scripts.push(request.url()));
+  const app = await open([row('J2 1')]);
+  await app.untilCached();
+  expect(scripts).toEqual([expect.stringMatching(/index-\w+\.js$/)]);
+  await app.goOffline();
+  await app.row('J2 1').click();
+  await expect(page.getByRole('main').locator('svg text')).toHaveText(['Baku', 'Istanbul']);
+  await expect(app.byId('weather-tile')).toHaveText([/No weather report/, /No weather report/]);
+});
+
+test('weather comes through the backend, and a report over 3 hours old is a placeholder', async ({ open }) => {
+  const reports = 'UBBB 010530Z 36010KT 4000 -SN OVC010 M02/M05 Q1015\nLTFM 010230Z 36010KT CAVOK 20/10 Q1015';
+  const app = await open([row('J2 1')], {
+    path: DEPARTURE,
+    env: { WEATHER_FEED: await loopback((_, response) => response.end(reports)) },
+  });
+  await expect(app.byId('weather-tile')).toHaveText([/Istanbul.*No weather report/, /Baku.*−2°CSnow/]);
+});
+
+test('Share uses the sheet, and copies the text where there is none', async ({ open, page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write', 'notifications']);
+  const app = await open([row('J2 1', { terminal: 'T1', gate: 'A5', status: 'boarding' })], { path: DEPARTURE });
+  const text = 'J2 1 to Istanbul\nSun 1 Jun, 14:00 (Baku time) · Terminal 1 · Gate A5\nBoarding (as of 10:00)';
+  await page.evaluate(() => (navigator.share = undefined));
+  await app.button('Share').click();
+  await expect(app.text('Copied to the clipboard')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(text);
+  await page.evaluate(() => void (navigator.share = async (data) => (window.shared = data)));
+  await app.button('Share').click();
+  expect(await page.evaluate(() => window.shared)).toEqual({ text });
+});
+
+test('a flight that the source has stopped listing says so', async ({ open }) => {
+  const app = await open([row('J2 1', { status: 'boarding' }), row('J2 2')], { path: DEPARTURE });
+  await expect(app.text('No changes so far.')).toBeVisible();
+  await app.server.list([row('J2 2')]);
+  await app.moveTo(ms('10:04'));
+  await expect(app.byId('status')).toHaveText('Unconfirmed');
+  await expect(app.text('has not listed this flight since 10:00')).toBeVisible();
+});

@@ -1,0 +1,50 @@
+import { translatorFor } from '@gyd/domain/i18n/translator';
+import type { Language } from '@gyd/domain/language';
+import { at, flight, ms } from './flights';
+
+export const followedFlight = (fields: Record<string, unknown>, fetchedAt = '10:00') => ({
+  flight: flight('J2 075', { terminal: 'T2 South', gate: '4', ...fields }, { demo: true }),
+  freshness: { fetchedAt: at(fetchedAt), staleAt: ms(fetchedAt), demo: true },
+  receivedAt: ms(fetchedAt),
+  history: null,
+});
+
+const WORDS = {
+  en: {
+    shared: ['T2 South · Gate 4', 'as of 10:00', 'Demo data'],
+    delayed: 'Delayed',
+    cancelled: 'Cancelled',
+    none: 'No followed flight',
+  },
+  az: {
+    shared: ['T2 Cənub · Çıxış 4', '10:00', 'Demo məlumat'],
+    delayed: 'Gecikir',
+    cancelled: 'Ləğv edilib',
+    none: 'İzlənilən reys yoxdur',
+  },
+  ru: {
+    shared: ['T2 Юг · Выход 4', 'данные на 10:00', 'Демо-данные'],
+    delayed: 'Задержан',
+    cancelled: 'Отменён',
+    none: 'Нет отслеживаемых рейсов',
+  },
+};
+
+/** What every widget and activity must say at 10:00, in each language and state. */
+export const GLANCE_CASES = Object.entries(WORDS).flatMap(([language, { shared, delayed, cancelled, none }]) =>
+  [
+    {
+      state: 'delayed',
+      followed: [followedFlight({ revised: at('14:40') })],
+      texts: [...shared, '14:40', delayed],
+      color: '#FBBF24',
+    },
+    {
+      state: 'cancelled',
+      followed: [followedFlight({ status: 'cancelled' })],
+      texts: [...shared, '14:00', cancelled],
+      color: '#F87171',
+    },
+    { state: 'no flight', followed: [], texts: [none], color: '#E6FCFF' },
+  ].map((it) => ({ ...it, language, words: translatorFor(language as Language) })),
+);
