@@ -17,6 +17,7 @@ export default defineConfig({
       project('backend', 'backend/**/*.test.ts'),
       project('frontend', 'frontend/**/*.test.ts'),
       project('recorded', 'testing/recorded/*.test.ts'),
+      project('release', 'testing/release/*.test.ts'),
     ],
   },
 });

@@ -7,6 +7,7 @@ import { en } from '../domain/i18n/en';
 import { ru } from '../domain/i18n/ru';
 import { version } from '../package.json';
 import { dark } from './theme/palettes';
+import unusedPermissions from './unusedPermissions.json';
 
 // All of these are the publisher's to supply at build time.
 const {
@@ -42,9 +43,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icon-foreground.png',
       backgroundColor: dark.page,
     },
-    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    // Expo's template and libraries ask for these, most of them for launcher badges.
+    blockedPermissions: unusedPermissions,
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [

@@ -36,9 +36,11 @@ export const createApi =
         credentials: 'omit',
         ...(body && { headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) }),
       });
+      // Read even when it is an error, so that the connection is free again.
+      const text = await response.text();
       if (!response.ok) return { ok: false, failure: response.status === 404 ? 'missing' : 'error' };
       const { headers } = response;
-      const value = route.reply.parse(response.status === 204 ? undefined : await response.json()) as ReplyOf<Name>;
+      const value = route.reply.parse(response.status === 204 ? undefined : JSON.parse(text)) as ReplyOf<Name>;
       return { ok: true, value, freshness: readFreshness((header) => headers.get(header), Date.now()) };
     } catch {
       return { ok: false, failure: timeout.signal.aborted ? 'timeout' : response ? 'error' : 'offline' };
