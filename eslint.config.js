@@ -22,7 +22,11 @@ export default defineConfig(
       '@typescript-eslint/unbound-method': 'off',
     },
   },
-  { files: [...tests, '**/*.js'], extends: [typescript.configs.disableTypeChecked] },
+  {
+    files: [...tests, '**/*.js'],
+    extends: [typescript.configs.disableTypeChecked],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   {
     files: ['**/*.js'],
     languageOptions: {
@@ -34,7 +38,6 @@ export default defineConfig(
         __dirname: 'readonly',
       },
     },
-    rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   mayNotImport('domain/**', 'node:*', 'react*', 'expo*', '**/backend/**', '**/frontend/**'),
   mayNotImport('backend/**', '**/frontend/**', '**/testing/**'),

@@ -24,7 +24,7 @@ export const bakuDate = (time: Instant): BakuDate => wallClock(time).slice(0, 10
 export const bakuClock = (time: Instant): string => wallClock(time).slice(11, 16);
 export const bakuMidnight = (date: BakuDate): number => Date.parse(date) - BAKU_OFFSET;
 export const addDays = (date: BakuDate, days: number): BakuDate => bakuDate(bakuMidnight(date) + days * DAY);
-export const daysBetween = (from: BakuDate, to: BakuDate): number => (Date.parse(to) - Date.parse(from)) / DAY;
+const daysBetween = (from: BakuDate, to: BakuDate): number => (Date.parse(to) - Date.parse(from)) / DAY;
 
 export const dateOfDay = (day: Day, today: BakuDate): BakuDate => addDays(today, DAYS.indexOf(day) - 1);
 

@@ -1,6 +1,6 @@
 import { loopback } from './scratch';
 
-export interface GatewayNotification extends Record<string, unknown> {
+interface GatewayNotification extends Record<string, unknown> {
   notif_id: string;
   tokens: string[];
   platform: number;

@@ -22,7 +22,7 @@ export function scratchFolder(): string {
   return folder;
 }
 
-export async function runSql(connectionString: string, statement: string): Promise<void> {
+async function runSql(connectionString: string, statement: string): Promise<void> {
   const client = new pg.Client({ connectionString });
   await client.connect();
   await client.query(statement).finally(() => client.end());

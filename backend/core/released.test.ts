@@ -10,11 +10,19 @@ import { SQLITE_FILE } from './database';
 test.each(readdirSync('testing/released'))('the database of release %s opens whole', async (release) => {
   const [DATA_DIR, gateway] = [scratchFolder(), await startGateway()];
   copyFileSync(join('testing/released', release, SQLITE_FILE), join(DATA_DIR, SQLITE_FILE));
-  const server = await startStandIn([], { now: ms('10:01'), env: { DATA_DIR, DATABASE_URL: '', PUSH_GATEWAY_URL: gateway.url } });
+  const server = await startStandIn([], {
+    now: ms('10:01'),
+    env: { DATA_DIR, DATABASE_URL: '', PUSH_GATEWAY_URL: gateway.url },
+  });
   const id = idOf('J2 075');
-  expect(await server.board()).toMatchObject([{ id, gate: '4', terminalHall: 'South', movedFrom: { terminal: 'T1' }, codeShares: ['TK 8811'] }]);
+  expect(await server.board()).toMatchObject([
+    { id, gate: '4', terminalHall: 'South', movedFrom: { terminal: 'T1' }, codeShares: ['TK 8811'] },
+  ]);
   expect(await server.history(id)).toMatchObject([{ field: 'terminal' }, { field: 'gate', from: 'A5', to: '4' }]);
-  expect(await server.registrations()).toEqual([{ token: 'ios:one', language: 'az', flightIds: [id] }, { token: 'local:a', language: 'ru', flightIds: [id] }]);
+  expect(await server.registrations()).toEqual([
+    { token: 'ios:one', language: 'az', flightIds: [id] },
+    { token: 'local:a', language: 'ru', flightIds: [id] },
+  ]);
   expect(await server.messages('local:a')).toMatchObject([{ kind: 'terminal' }]);
   expect(gateway.received).toMatchObject([{ tokens: ['one'], data: { body: { kind: 'terminal' } } }]);
 });

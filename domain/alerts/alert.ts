@@ -3,9 +3,8 @@ import { timeSchema } from '../flights/flight';
 
 /** The kinds that a user can switch off. */
 export const SWITCHED_KINDS = ['gate', 'checkin', 'boarding', 'time', 'landed'] as const;
-export const ALERT_KINDS = [...SWITCHED_KINDS, 'terminal', 'cancelled', 'diverted', 'reinstated'] as const;
 
-export type AlertKind = (typeof ALERT_KINDS)[number];
+export type AlertKind = SwitchedKind | 'terminal' | 'cancelled' | 'diverted' | 'reinstated';
 export type SwitchedKind = (typeof SWITCHED_KINDS)[number];
 export type AlertSwitches = Record<SwitchedKind, boolean>;
 

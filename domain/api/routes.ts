@@ -7,7 +7,7 @@ import { DAYS, isDate } from '../time';
 import { weatherSchema } from '../weather';
 
 export const FOLLOW_LIMIT = 20;
-export const TOKEN_LENGTH_LIMIT = 1024;
+const TOKEN_LENGTH_LIMIT = 1024;
 
 const text = (expected: string, isValid: (value: string) => boolean) =>
   z.string(`must be ${expected}`).check(z.refine(isValid, `must be ${expected}`));

@@ -24,7 +24,7 @@ type Progress = Times & Pick<Flight, 'status' | 'direction'>;
 export const isCalledOff = ({ status }: Pick<Flight, 'status'>): boolean =>
   status === 'cancelled' || status === 'diverted';
 
-export const isDown = ({ status }: Pick<Flight, 'status'>): boolean => status === 'landed' || status === 'arrived';
+const isDown = ({ status }: Pick<Flight, 'status'>): boolean => status === 'landed' || status === 'arrived';
 
 /** The flight has left Baku, or come down in it. */
 export function hasOperated(flight: Progress): boolean {

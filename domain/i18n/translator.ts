@@ -25,8 +25,21 @@ export interface Translator {
   language: Language;
 }
 
+const MOST_REMEMBERED = 5000;
+
+/** A list words the same few phrases for row after row, and i18next takes its time over each. */
+function remembering(t: TFunction): TFunction {
+  const texts = new Map<string, string>();
+  return ((...args: [string, object?]) => {
+    const key = JSON.stringify(args);
+    if (texts.size >= MOST_REMEMBERED) texts.clear();
+    if (!texts.has(key)) texts.set(key, (t as unknown as (...given: typeof args) => string)(...args));
+    return texts.get(key);
+  }) as TFunction;
+}
+
 const translators = Object.fromEntries(
-  LANGUAGES.map((language) => [language, { t: i18n.getFixedT(language), language }]),
+  LANGUAGES.map((language) => [language, { t: remembering(i18n.getFixedT(language)), language }]),
 );
 
 export const translatorFor = (language: Language) => translators[language] as Translator;

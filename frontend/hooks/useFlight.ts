@@ -10,14 +10,15 @@ import { useKeepFresh } from './useKeepFresh';
 export function useFlight() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isValid = parseFlightId(id) !== null;
-  const held = useFlights(({ watched }) => watched[id]);
+  const held = useFlights(({ watched }) => (isValid ? watched[id] : undefined));
   const boards = useFlights((state) => (held ? null : state.boards));
   const failure = useConnection(({ failures }) => failures[id]);
   const refresh = useCallback(async () => {
+    if (!isValid) return true;
     watchFlight(id);
-    return !isValid || refreshFlight(id);
+    return refreshFlight(id);
   }, [id, isValid]);
   useKeepFresh(refresh);
   const watched = useMemo(() => (boards ? findOnBoards(boards, id) : held), [boards, held, id]);
-  return { watched: isValid ? watched : undefined, failure: isValid ? failure : 'missing', refresh } as const;
+  return { watched, failure: isValid ? failure : 'missing', refresh } as const;
 }

@@ -82,7 +82,8 @@ test('a tapped notification opens its flight cold; Follow asks and registers; pu
   AppState.currentState = 'active';
   globalThis.fetch = async (url, { method }) => {
     const path = decodeURIComponent(url.slice(process.env.EXPO_PUBLIC_API_URL.length));
-    if (method !== 'GET') return (writes.push(`${method} ${path}`), { ok: true, status: 204, text: async () => '', headers: new Map() });
+    if (method !== 'GET')
+      return (writes.push(`${method} ${path}`), { ok: true, status: 204, text: async () => '', headers: new Map() });
     const value = path.endsWith(served.id) ? served : path.includes('2025-06-01&direction=dep') ? [served] : [];
     return {
       ok: !path.startsWith('/weather'),

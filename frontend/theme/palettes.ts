@@ -1,7 +1,7 @@
 type Hex = `#${string}`;
 
 /** `hex` at an opacity from 0 to 1. */
-export const faded = (hex: Hex, opacity: number): Hex =>
+const faded = (hex: Hex, opacity: number): Hex =>
   `${hex}${Math.round(opacity * 255)
     .toString(16)
     .padStart(2, '0')}`;

@@ -116,7 +116,7 @@ for (const [colorScheme, locale, width] of [
       for (const path of [...SCREENS(idOf('J2 1')), '/?terminal=T2', '/?terminal=T1', '/nowhere']) {
         await app.goTo(path);
         await expect(page.getByRole('main')).toBeVisible();
- if (path.includes('/flight/')) await expect(app.byId('map-route')).toBeVisible();
+        if (path.includes('/flight/')) await expect(app.byId('map-route')).toBeVisible();
         await page.evaluate(AXE);
         const { violations } = await page.evaluate(() => window.axe.run());
         const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');

@@ -15,14 +15,25 @@ import { startStandIn } from '../standIn';
 
 // These read public data that is kept beside the project, not in it.
 const SHARED = '../shared';
-const table = (name, separator = ',') => readFileSync(`${SHARED}/data/${name}`, 'utf8').trim().split('\n').slice(1).map((line) => line.split(separator));
-const recorded = (name) => JSON.parse(execFileSync(process.execPath, [`${SHARED}/tools/recorded-feed.mjs`, name], { encoding: 'utf8' })).flights;
+const table = (name, separator = ',') =>
+  readFileSync(`${SHARED}/data/${name}`, 'utf8')
+    .trim()
+    .split('\n')
+    .slice(1)
+    .map((line) => line.split(separator));
+const recorded = (name) =>
+  JSON.parse(execFileSync(process.execPath, [`${SHARED}/tools/recorded-feed.mjs`, name], { encoding: 'utf8' })).flights;
 
 async function serve(name) {
   const rows = recorded(name);
   const feed = feedFile(rows, { demo: true });
-  const server = await startStandIn([], { env: { FEED: feed.path }, now: Date.now(), webRoot: `${process.cwd()}/dist/web` });
-  const all = async () => (await Promise.all(DAYS.flatMap((day) => ['dep', 'arr'].map((direction) => server.board(day, direction))))).flat();
+  const server = await startStandIn([], {
+    env: { FEED: feed.path },
+    now: Date.now(),
+    webRoot: `${process.cwd()}/dist/web`,
+  });
+  const all = async () =>
+    (await Promise.all(DAYS.flatMap((day) => ['dep', 'arr'].map((direction) => server.board(day, direction))))).flat();
   return { rows, feed, server, all };
 }
 
@@ -34,18 +45,31 @@ async function openPage(url) {
   return page;
 }
 
-test.each([['toronto', 1014], ['hong-kong', 881]])('%s: all %i rows are served, and no order or restart changes them', async (name, count) => {
+test.each([
+  ['toronto', 1014],
+  ['hong-kong', 881],
+])('%s: all %i rows are served, and no order or restart changes them', async (name, count) => {
   const { rows, feed, server, all } = await serve(name);
   const flights = await all();
   expect([flights.length, new Set(flights.map(({ id }) => id)).size]).toEqual([count, count]);
-  await server.db.insertInto('devices').values({ token: 'local:a', language: 'en', app_version: '1', updated_at: Date.now() }).execute();
-  await server.db.insertInto('follows').values(flights.map(({ id }) => ({ token: 'local:a', flight_id: id, scope: 'sample' }))).execute();
+  await server.db
+    .insertInto('devices')
+    .values({ token: 'local:a', language: 'en', app_version: '1', updated_at: Date.now() })
+    .execute();
+  await server.db
+    .insertInto('follows')
+    .values(flights.map(({ id }) => ({ token: 'local:a', flight_id: id, scope: 'sample' })))
+    .execute();
   for (const shuffled of fc.sample(fc.shuffledSubarray(rows, { minLength: count }), 4)) {
     feed.write(shuffled);
     await server.poll();
     await server.restart();
   }
-  expect([await all(), await server.db.selectFrom('history').selectAll().execute(), await server.messages('local:a')]).toEqual([flights, [], []]);
+  expect([
+    await all(),
+    await server.db.selectFrom('history').selectAll().execute(),
+    await server.messages('local:a'),
+  ]).toEqual([flights, [], []]);
 });
 
 test('one recorded day replaces the other in the same store', async () => {
@@ -71,7 +95,10 @@ test('our places and airlines agree with the public tables', () => {
   for (const place of PLACES) {
     const [, iata, ...rest] = airports.find(([icao]) => icao === place.station) ?? [];
     // A city's point is its centre, not its airport.
-    if (iata) expect(greatCircleKm(place, { lat: Number(rest.at(-2)), lon: Number(rest.at(-1)) }), place.code).toBeLessThan(iata === place.code ? 2 : 50);
+    if (iata)
+      expect(greatCircleKm(place, { lat: Number(rest.at(-2)), lon: Number(rest.at(-1)) }), place.code).toBeLessThan(
+        iata === place.code ? 2 : 50,
+      );
   }
   const airlines = table('airlines.csv').map(([icao, iata]) => `${icao} ${iata}`);
   for (const { icao, code } of AIRLINES) expect(airlines).toContain(`${icao} ${code}`);
@@ -79,6 +106,9 @@ test('our places and airlines agree with the public tables', () => {
 
 test('every real METAR parses, at the time that it was observed', () => {
   for (const [, observed, text] of table('metars.tsv', '\t')) {
-    expect(readMetar(text, Date.parse(observed) + 10 * MINUTE), text).toMatchObject({ observedAt: Date.parse(observed), tempC: expect.any(Number) });
+    expect(readMetar(text, Date.parse(observed) + 10 * MINUTE), text).toMatchObject({
+      observedAt: Date.parse(observed),
+      tempC: expect.any(Number),
+    });
   }
 });

@@ -10,17 +10,34 @@ const TEN_MINUTES = 600_000;
 /** Prebuild writes into the project, so it gets a copy. */
 function prebuild(platform) {
   const root = scratchFolder();
-  for (const part of ['frontend', 'domain', 'package.json', 'tsconfig.base.json']) cpSync(part, join(root, part), { recursive: true });
+  for (const part of ['frontend', 'domain', 'package.json', 'tsconfig.base.json'])
+    cpSync(part, join(root, part), { recursive: true });
   symlinkSync(resolve('node_modules'), join(root, 'node_modules'));
-  expo(['prebuild', '--no-install', '--platform', platform, '--template', resolve('node_modules/expo/template.tgz')], join(root, 'frontend'));
+  expo(
+    ['prebuild', '--no-install', '--platform', platform, '--template', resolve('node_modules/expo/template.tgz')],
+    join(root, 'frontend'),
+  );
   const files = readdirSync(join(root, 'frontend'), { recursive: true });
-  return (pattern) => files.filter((file) => pattern.test(file)).map((file) => readFileSync(join(root, 'frontend', file), 'utf8'));
+  return (pattern) =>
+    files.filter((file) => pattern.test(file)).map((file) => readFileSync(join(root, 'frontend', file), 'utf8'));
 }
 
 test('the iOS and Android bundles export', { timeout: TEN_MINUTES }, () => {
   const output = scratchFolder();
-  expo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', output, ...(process.arch === 'x64' ? [] : ['--no-bytecode'])]);
-  expect(Object.keys(JSON.parse(readFileSync(join(output, 'metadata.json'), 'utf8')).fileMetadata).sort()).toEqual(['android', 'ios']);
+  expo([
+    'export',
+    '--platform',
+    'ios',
+    '--platform',
+    'android',
+    '--output-dir',
+    output,
+    ...(process.arch === 'x64' ? [] : ['--no-bytecode']),
+  ]);
+  expect(Object.keys(JSON.parse(readFileSync(join(output, 'metadata.json'), 'utf8')).fileMetadata).sort()).toEqual([
+    'android',
+    'ios',
+  ]);
 });
 
 test('iOS gets both extensions, in one group with the app, and may wake for a push', { timeout: TEN_MINUTES }, () => {
@@ -30,7 +47,13 @@ test('iOS gets both extensions, in one group with the app, and may wake for a pu
   for (const extension of ['widgets', 'alert-switches']) expect(project).toContain(`${APP_ID}.${extension}`);
   expect(read(/\.entitlements$/)).toEqual(Array(3).fill(expect.stringContaining(`<string>group.${APP_ID}</string>`)));
   const plists = read(/Info\.plist$/).join();
-  for (const part of ['NSSupportsLiveActivities', 'remote-notification', 'com.apple.usernotifications.service', 'com.apple.widgetkit-extension']) expect(plists).toContain(part);
+  for (const part of [
+    'NSSupportsLiveActivities',
+    'remote-notification',
+    'com.apple.usernotifications.service',
+    'com.apple.widgetkit-extension',
+  ])
+    expect(plists).toContain(part);
 });
 
 test('Android gets the widget, and asks for no permission that we do not use', { timeout: TEN_MINUTES }, () => {
@@ -38,8 +61,13 @@ test('Android gets the widget, and asks for no permission that we do not use', {
   expect(manifest).toMatch(/<receiver android:name="[^"]*NextFlight"/);
 
   // Gradle merges in the libraries' manifests.
-  const libraries = readdirSync('node_modules').flatMap((name) => (name.startsWith('@') ? readdirSync(join('node_modules', name)).map((it) => join(name, it)) : name));
-  const manifests = libraries.map((name) => join('node_modules', name, 'android/src/main/AndroidManifest.xml')).filter(existsSync).map((path) => readFileSync(path, 'utf8'));
+  const libraries = readdirSync('node_modules').flatMap((name) =>
+    name.startsWith('@') ? readdirSync(join('node_modules', name)).map((it) => join(name, it)) : name,
+  );
+  const manifests = libraries
+    .map((name) => join('node_modules', name, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .map((path) => readFileSync(path, 'utf8'));
   const tags = [manifest, ...manifests].join().match(/<uses-permission[^>]+>/g);
   const nameOf = (tag) => /android:name="(?:android\.permission\.)?([^"]+)"/.exec(tag)[1];
   const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);

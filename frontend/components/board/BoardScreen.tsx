@@ -91,7 +91,7 @@ export function BoardScreen() {
             </View>
           )}
           renderScrollComponent={BoardScroller}
-          drawDistance={250}
+          drawDistance={150}
           onScroll={notePlace}
           onCommitLayoutEffect={restoreReadingOrder}
           scrollEventThrottle={16}
