@@ -1,15 +1,15 @@
-import type { OutgoingHttpHeaders } from 'node:http';
-import type { FastifyRequest, RouteShorthandOptions } from 'fastify';
+import type { IncomingMessage, OutgoingHttpHeaders } from 'node:http';
+import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 
 const MOST_REPLIES = 64;
 
-const keyOf = ({ url, headers }: FastifyRequest) => `${url} ${headers['accept-encoding']}`;
+const keyOf = ({ method, url, headers }: IncomingMessage) => `${method} ${url} ${headers['accept-encoding']}`;
 
 /**
- * Route hooks that answer a repeated request with the very bytes and headers of the last reply, straight from memory.
- * They hold for as long as `version` gives the same values.
+ * Answers a repeated request with the very bytes and headers of the last reply, ahead of the framework, for as long as
+ * `version` gives the same values. It applies to the routes that take the options returned.
  */
-export function replayWhileSame(version: () => unknown[]): RouteShorthandOptions {
+export function replayWhileSame(app: FastifyInstance, version: () => unknown[]): RouteShorthandOptions {
   const replies = new Map<string, { headers: OutgoingHttpHeaders; body: Buffer }>();
   let held: unknown[] = [];
 
@@ -21,15 +21,16 @@ export function replayWhileSame(version: () => unknown[]): RouteShorthandOptions
     return false;
   }
 
+  app.server.removeAllListeners('request').on('request', (request, response) => {
+    const known = isCurrent() && replies.get(keyOf(request));
+    if (known) response.writeHead(200, known.headers).end(known.body);
+    else app.routing(request, response);
+  });
+
   return {
-    onRequest(request, reply, done) {
-      const known = isCurrent() && replies.get(keyOf(request));
-      if (known) reply.hijack().raw.writeHead(200, known.headers).end(known.body);
-      else done();
-    },
     onSend(request, reply, body, done) {
       if (reply.statusCode === 200 && Buffer.isBuffer(body) && isCurrent() && replies.size < MOST_REPLIES) {
-        replies.set(keyOf(request), {
+        replies.set(keyOf(request.raw), {
           headers: { ...(reply.getHeaders() as OutgoingHttpHeaders), 'content-length': body.length },
           body,
         });

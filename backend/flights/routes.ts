@@ -38,7 +38,7 @@ export function flightRoutes(app: FastifyInstance, { db, airport, clock, staleAf
   }
 
   // A board's headers count its freshness in seconds, so a reply holds for one read and one second.
-  const replayed = replayWhileSame(() => [airport.state, Math.floor(clock() / SECOND)]);
+  const replayed = replayWhileSame(app, () => [airport.state, Math.floor(clock() / SECOND)]);
 
   serve(
     app,

@@ -1,6 +1,7 @@
 import type { Flight } from '../flights/flight';
 import { formerBuilding, isFinished, isOver } from '../flights/progress';
 import { type Building, buildingCode, buildingInQuery, compareTerminals, isWithin } from '../flights/terminal';
+import { toMs } from '../time';
 import { isKnownBuilding } from './chips';
 
 /** A line beside the rows that leads to something they do not show. */
@@ -13,8 +14,8 @@ export type BoardNote =
   | { kind: 'followed'; flight: Flight }
   /** A flight left the chosen terminal. */
   | { kind: 'moved'; flight: Flight }
-  /** One of yesterday's flights is still to come. */
-  | { kind: 'overnight'; flight: Flight }
+  /** One of yesterday's flights is still to come: at `time`, unless its estimate is missing or has passed. */
+  | { kind: 'overnight'; flight: Flight; time: string | null }
   /** The filter hides flights that have no terminal, or no hall, yet. */
   | { kind: 'noTerminal' | 'noHall'; count: number };
 
@@ -71,6 +72,10 @@ export function boardNotes(input: NoteInput): BoardNote[] {
     ...(chosen ? filterNotes(input, chosen) : []),
     ...dayBefore
       .filter((flight) => !isFinished(flight) && !isOver(flight, now))
-      .map((flight): BoardNote => ({ kind: 'overnight', flight })),
+      .map((flight): BoardNote => ({
+        kind: 'overnight',
+        flight,
+        time: flight.revised && toMs(flight.revised) >= now ? flight.revised : null,
+      })),
   ];
 }

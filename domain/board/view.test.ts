@@ -60,7 +60,10 @@ test('only finished flights count as earlier, and a search hides none', () => {
 test('yesterday’s flight that has yet to leave gets a line on today’s board', () => {
   const late = flight('J2 1', { scheduled: at('23:40', YESTERDAY), revised: at('01:30') });
   const gone = flight('J2 2', { scheduled: at('23:50', YESTERDAY), status: 'departed' });
-  expect(view([], { dayBefore: [late, gone], now: ms('00:10') }).notes).toEqual([{ kind: 'overnight', flight: late }]);
+  expect(view([], { dayBefore: [late, gone], now: ms('00:10') }).notes).toEqual([
+    { kind: 'overnight', flight: late, time: at('01:30') },
+  ]);
+  expect(view([], { dayBefore: [late], now: ms('02:00') }).notes).toMatchObject([{ time: null }]);
 });
 
 const boards = fc

@@ -61,7 +61,7 @@ test('2. many chips scroll sideways with the chosen one in view, and the row sta
   const others = ['VIP', 'T10', 'T3', 'T4', 'T5', 'T6'].map((terminal, index) => row(`TK ${index + 1}`, { terminal }));
   const app = await open([...longDay, ...others], { path: '/?terminal=vip' });
   await expect(chips(page)).toHaveText([/^All/, /^T1/, /^T2/, /^T3/, /^T4/, /^T5/, /^T6/, /^T10/, /^VIP/]);
-  await expect(app.chip('VIP')).toBeInViewport({ ratio: 1 });
+  for (const code of ['VIP', 'all']) await expect(app.chip(code)).toBeInViewport({ ratio: 1 });
   await app.chip('all').click();
   await app.scrollBoardTo(3000);
   await expect(app.text('Baku · GYD')).not.toBeInViewport();

@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 /** How much of the chips before the chosen one stays in view. */
-const LEAD_IN = 96;
+const LEAD_IN = 72;
 
 interface Props {
   view: BoardView;
@@ -82,32 +82,28 @@ export function TerminalChips({ view, chosen, hasCounts }: Props) {
     </Fragment>
   );
 
+  // All stands outside the scrolling part, so that clearing the filter is always one tap.
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      onContentSizeChange={revealChosen}
-      style={{ backgroundColor: palette.page }}
-    >
-      <View ref={row} role="tablist" aria-label={t('terminal.label')} style={styles.row}>
-        {chip(null, view.total)}
-        {view.terminals.map(withHalls)}
-      </View>
-    </ScrollView>
+    <View role="tablist" aria-label={t('terminal.label')} style={[styles.bar, { backgroundColor: palette.page }]}>
+      {chip(null, view.total)}
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={revealChosen}
+      >
+        <View ref={row} style={styles.row}>
+          {view.terminals.map(withHalls)}
+        </View>
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 5,
-    paddingLeft: space.gutter,
-    paddingRight: space.sm,
-    paddingVertical: space.sm,
-  },
+  bar: { flexDirection: 'row', gap: 5, paddingLeft: space.gutter, paddingVertical: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingRight: space.sm },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

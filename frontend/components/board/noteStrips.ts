@@ -42,14 +42,13 @@ export function stripFor(
       return { icon: kind === 'moved' ? 'swap-horizontal' : 'notifications', text, action: opens(flight.id) };
     }
     case 'overnight': {
-      const { revised, id } = note.flight;
       const flight = flightTitle(words, note.flight);
       return {
         icon: 'moon-outline',
-        text: revised
-          ? t('note.overnight', { flight, time: bakuClock(revised) })
+        text: note.time
+          ? t('note.overnight', { flight, time: bakuClock(note.time) })
           : t('note.overnightUntimed', { flight }),
-        action: opens(id),
+        action: opens(note.flight.id),
       };
     }
     case 'noTerminal':

@@ -1,5 +1,5 @@
 import type { Point } from '@gyd/domain/reference/places';
-import { geoInterpolate, geoMercator, geoPath, type GeoPermissibleObjects } from 'd3-geo';
+import { geoInterpolate, geoMercator, geoPath, type GeoPermissibleObjects, type GeoProjection } from 'd3-geo';
 import { feature } from 'topojson-client';
 import coarse from 'world-atlas/land-110m.json';
 import fine from 'world-atlas/land-50m.json';
@@ -12,13 +12,39 @@ const LARGEST_SCALE = 1800;
 /** Past this scale the coarse shapes look angular. */
 const COARSE_UP_TO = 700;
 
-const decoded = new Map<unknown, GeoPermissibleObjects>();
+type Polygon = Position[][];
+type Position = number[];
 
-function landAt(scale: number): GeoPermissibleObjects {
-  const topology = (scale > COARSE_UP_TO ? fine : coarse) as unknown as Topology;
-  if (!decoded.has(topology))
-    decoded.set(topology, feature(topology, topology.objects.land as Topology['objects'][string]));
-  return decoded.get(topology) as GeoPermissibleObjects;
+interface Landmass {
+  polygon: Polygon;
+  /** West, south, east and north. */
+  bounds: [number, number, number, number];
+}
+
+function decode(topology: Topology): Landmass[] {
+  const { features } = feature(topology, topology.objects.land as never) as unknown as {
+    features: { geometry: { coordinates: Polygon[] } }[];
+  };
+  return features
+    .flatMap(({ geometry }) => geometry.coordinates)
+    .map((polygon) => {
+      const [lons = [], lats = []] = [0, 1].map((axis) => (polygon[0] ?? []).map((position) => position[axis] ?? 0));
+      return { polygon, bounds: [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)] };
+    });
+}
+
+let coarseLand: Landmass[] | undefined;
+let fineLand: Landmass[] | undefined;
+
+/** A close view is near Baku and far from the 180th meridian, so the land outside its corners can be left out. */
+function landIn(projection: GeoProjection, width: number, height: number): Landmass[] {
+  if (projection.scale() <= COARSE_UP_TO) return (coarseLand ??= decode(coarse as unknown as Topology));
+  const [left = 0, top = 0] = projection.invert?.([0, 0]) ?? [];
+  const [right = 0, bottom = 0] = projection.invert?.([width, height]) ?? [];
+  fineLand ??= decode(fine as unknown as Topology);
+  return fineLand.filter(
+    ({ bounds: [west, south, east, north] }) => west <= right && east >= left && south <= top && north >= bottom,
+  );
 }
 
 const lonLat = ({ lon, lat }: Point): [number, number] => [lon, lat];
@@ -60,7 +86,10 @@ export function drawRoute(from: Point, to: Point, width: number, height: number)
     return { ...here, heading: (Math.atan2(ahead.y - here.y, ahead.x - here.x) * 180) / Math.PI };
   }
 
-  const land = path(landAt(projection.scale())) ?? '';
+  // Coasts are made of short lines; only the route is long enough to need bending.
+  projection.precision(0);
+  const land =
+    path({ type: 'MultiPolygon', coordinates: landIn(projection, width, height).map(({ polygon }) => polygon) }) ?? '';
   projection.precision(0.1);
   return { land, route: path(route) ?? '', ends: [place(from), place(to)] as const, placeAircraft };
 }
