@@ -12,7 +12,9 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new Error(`the feed is not valid JSON, or is cut short: ${messageOf(error).replace(/\s+/g, ' ')}`, { cause: error });
+    throw new Error(`the feed is not valid JSON, or is cut short: ${messageOf(error).replace(/\s+/g, ' ')}`, {
+      cause: error,
+    });
   }
 }
 

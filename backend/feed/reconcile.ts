@@ -69,6 +69,7 @@ export function reconcile(known: ReadonlyMap<string, Tracked>, read: Read): Reco
   const history: HistoryEntry[] = [];
   const alerts: Reconciled['alerts'] = [];
   const missing = new Map(known);
+  const at = toIso(read.readAt);
 
   for (const [row, before] of matches) {
     const tracked = known.get(before.id) as Tracked;
@@ -77,7 +78,7 @@ export function reconcile(known: ReadonlyMap<string, Tracked>, read: Read): Reco
     if (tracked.missingSince === null && isSame(flight, before)) continue;
     const { changes, announced } = announce(tracked.announced, flight);
     records.push({ flight, announced, missingSince: null });
-    history.push(...diffFlight(before, flight, toIso(read.readAt)));
+    history.push(...diffFlight(before, flight, at));
     if (read.readAt < followEndsAt(flight)) alerts.push(...changes.map((change) => ({ flightId: flight.id, change })));
   }
 

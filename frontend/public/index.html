@@ -23,6 +23,11 @@
       * {
         overflow-anchor: none;
       }
+      /* A covered board keeps its size. With none, the list would lose its place and draw every row to fill the window. */
+      [aria-hidden='true']:has([data-testid='board-list']) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -236,6 +236,21 @@ test('a refresh that adds or finishes rows above does not move the list', async 
   await expect.poll(() => topRow(page)).toEqual(before);
 });
 
+test('a visit to a flight or another tab keeps the list’s place, and draws no more rows', async ({ open, page }) => {
+  const app = await open(longDay);
+  await expect(app.row('J2 1')).toBeVisible();
+  await app.scrollBoardTo(3000);
+  await expect.poll(async () => (await topRow(page))?.number).toBeGreaterThan(10);
+  const before = await topRow(page);
+  await app.row(`J2 ${before.number + 2}`).click();
+  await expect(app.byId('map-route')).toBeVisible();
+  expect(await page.getByTestId('flight-row').count()).toBeLessThan(40);
+  await app.back();
+  await app.tab('My Flights').click();
+  await app.tab('Board').click();
+  await expect.poll(() => topRow(page)).toEqual(before);
+});
+
 test('10. a chip is spoken in full, and filtering works offline with no request', async ({ open, page }) => {
   const app = await open(board);
   await app.untilCached();

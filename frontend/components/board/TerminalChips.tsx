@@ -31,10 +31,9 @@ export function TerminalChips({ view, chosen, hasCounts }: Props) {
   const chosenCode = chosen && buildingCode(chosen);
 
   const revealChosen = useCallback(() => {
-    if (row.current)
-      chosenChip.current?.measureLayout(row.current, (x) =>
-        scroller.current?.scrollTo({ x: Math.max(0, x - LEAD_IN), animated: false }),
-      );
+    const reveal = (x: number) => scroller.current?.scrollTo({ x: Math.max(0, x - LEAD_IN), animated: false });
+    if (row.current && chosenChip.current) chosenChip.current.measureLayout(row.current, reveal);
+    else reveal(0);
   }, []);
   useEffect(revealChosen, [chosenCode, revealChosen]);
 
@@ -47,7 +46,7 @@ export function TerminalChips({ view, chosen, hasCounts }: Props) {
     return (
       <Touchable
         key={code}
-        ref={code === chosenCode ? chosenChip : undefined}
+        ref={building && code === chosenCode ? chosenChip : undefined}
         testID={`terminal-chip-${code?.replaceAll(' ', '-') ?? 'all'}`}
         role="tab"
         aria-selected={isLit}

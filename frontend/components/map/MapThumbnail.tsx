@@ -11,7 +11,7 @@ export function MapThumbnail({ flight }: { flight: Flight }) {
   return (
     <Section title={t('map.title')}>
       {endsOf(flight) ? (
-        <Touchable aria-label={t('map.open')} onPress={() => openRouteMap(flight.id)}>
+        <Touchable spoken={t('map.open')} onPress={() => openRouteMap(flight.id)}>
           <RouteMap flight={flight} style={styles.map} />
         </Touchable>
       ) : (
