@@ -14,9 +14,12 @@ async function runServer() {
   const webRoot = fileURLToPath(new URL('../dist/web', import.meta.url));
   const starting = startService(config, { webRoot: existsSync(webRoot) ? webRoot : null });
   let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => void (stopping ??= starting.then((service) => service.stop()).then(() => process.exit())));
-  }
+  const stop = () => void (stopping ??= starting.then((service) => service.stop()).then(() => process.exit()));
+  process.on('SIGINT', stop).on('SIGTERM', stop);
+  // npm and npx start us through a shell that dies of a SIGTERM without passing it on.
+  const shell =
+    /^(node dist\/server\.js|"?airport-flight-status"?)$/.test(process.env.npm_lifecycle_script ?? '') && process.ppid;
+  if (shell) setInterval(() => process.ppid !== shell && stop(), 200).unref();
   const { url } = await starting;
   console.log(`Airport Flight Status is at ${url}${config.feed === 'demo' ? ' with demo data' : ''}`);
 }
