@@ -79,6 +79,12 @@ test('3. a terminal with halls offers them, with counts', async ({ open, page })
   await expect.poll(app.numbers).toEqual(['J2 2', 'J2 3', 'J2 4']);
 });
 
+test('3. on a narrow phone, a linked hall is in view beside its terminal', async ({ open, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  const app = await open([...board, row('J2 8', { terminal: 'VIP' })], { path: '/?terminal=T2 South' });
+  for (const code of ['T2-South', 'T2']) await expect(app.chip(code)).toBeInViewport({ ratio: 0.95 });
+});
+
 test('4. the choice survives a day, a direction, a flight, a refresh and a restart, and one tap clears it', async ({
   open,
   page,

@@ -28,13 +28,19 @@ export function TerminalChips({ view, chosen, hasCounts }: Props) {
   const scroller = useRef<ScrollView>(null);
   const row = useRef<View>(null);
   const chosenChip = useRef<View>(null);
+  const windowWidth = useRef(0);
+  const isHall = Boolean(chosen?.terminalHall);
   const chosenCode = chosen && buildingCode(chosen);
 
   const revealChosen = useCallback(() => {
-    const reveal = (x: number) => scroller.current?.scrollTo({ x: Math.max(0, x - LEAD_IN), animated: false });
+    // A terminal goes to the start, to show its halls; a hall to the end, to show its terminal.
+    const reveal = (x: number, _y = 0, width = 0) => {
+      const offset = isHall ? x + width + space.sm - windowWidth.current : x - LEAD_IN;
+      scroller.current?.scrollTo({ x: Math.max(0, offset), animated: false });
+    };
     if (row.current && chosenChip.current) chosenChip.current.measureLayout(row.current, reveal);
     else reveal(0);
-  }, []);
+  }, [isHall]);
   useEffect(revealChosen, [chosenCode, revealChosen]);
 
   function chip(building: Building | null, count: number) {
@@ -91,6 +97,10 @@ export function TerminalChips({ view, chosen, hasCounts }: Props) {
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={revealChosen}
+        onLayout={({ nativeEvent }) => {
+          windowWidth.current = nativeEvent.layout.width;
+          revealChosen();
+        }}
       >
         <View ref={row} style={styles.row}>
           {view.terminals.map(withHalls)}
