@@ -97,7 +97,7 @@ test('a tapped notification opens its flight cold; Follow asks and registers; pu
     notification: { request: { content: { title, body, data } } },
   });
   require('./root');
-  renderRouter('./frontend/app');
+  renderRouter(`${__dirname}/../app`);
   jest.setSystemTime(ms('10:00'));
 
   expect(await screen.findByText('Be at the airport by 12:00')).toBeTruthy();
