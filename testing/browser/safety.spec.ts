@@ -71,6 +71,23 @@ test('a screen that throws shows a way back', async ({ open, page }) => {
   await expect(app.row('J2 1')).toBeVisible();
 });
 
+test('a tab that throws shows a way back too', async ({ open, page }) => {
+  const position = { lat: 41, lon: 45, updatedAt: at('10:00') };
+  const app = await open([
+    row('J2 1'),
+    row('J2 2', { direction: 'arr', scheduled: at('15:00'), status: 'en_route', position }),
+  ]);
+  for (const id of [idOf('J2 1'), idOf('J2 2', 'arr')]) {
+    await app.goTo(`/flight/${id}`);
+    await app.byId('follow-button').click();
+  }
+  await app.back();
+  await page.evaluate(() => void (Math.asin = null));
+  await app.tab('My Flights').click();
+  await app.button('Go to the board').click();
+  await expect(app.row('J2 1')).toBeVisible();
+});
+
 const STATUSES = ['scheduled', 'checkin_open', 'boarding', 'delayed', 'cancelled', 'en_route', 'diverted'];
 const everyLook = STATUSES.map((status, index) =>
   row(`J2 ${index + 1}`, {

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useWords } from '../../hooks/useWords';
 import type { Failure } from '../../services/api/transport';
 import { NothingYet } from '../flight/FreshnessBanner';
+import { openBoard } from '../navigation/links';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -11,7 +11,7 @@ export function NoFlight({ failure, retry }: { failure: Failure | undefined; ret
   if (failure !== 'missing') return <NothingYet failure={failure} retry={retry} />;
   return (
     <EmptyState icon="airplane-outline" title={t('detail.notFound')} hint={t('detail.notFoundHint')}>
-      <Button label={t('app.toBoard')} onPress={() => router.dismissTo('/')} />
+      <Button label={t('app.toBoard')} onPress={openBoard} />
     </EmptyState>
   );
 }

@@ -1,15 +1,16 @@
-import { type ErrorBoundaryProps, router } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import { useWords } from '../../hooks/useWords';
 import { SystemPalette } from '../../theme/usePalette';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { openBoard } from './links';
 import { Screen } from './Screen';
 
 /** Takes the place of a screen that threw. The root's own stands outside the root's palette, so it brings one. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useWords();
   const startOver = () => {
-    router.dismissTo('/');
+    openBoard();
     void retry();
   };
   return (
@@ -29,7 +30,7 @@ export function NoSuchPage() {
   return (
     <Screen>
       <EmptyState icon="compass-outline" title={t('crash.noPage')}>
-        <Button label={t('app.toBoard')} onPress={() => router.dismissTo('/')} />
+        <Button label={t('app.toBoard')} onPress={openBoard} />
       </EmptyState>
     </Screen>
   );

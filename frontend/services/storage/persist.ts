@@ -6,7 +6,7 @@ import { LANGUAGES } from '@gyd/domain/language';
 import type { StoreApi } from 'zustand';
 import * as z from 'zod/mini';
 import { useFlights } from '../../stores/flights';
-import { useFollows } from '../../stores/follows';
+import { followedIds, useFollows } from '../../stores/follows';
 import { currentWords, useSettings } from '../../stores/settings';
 import { showToast } from '../../stores/toasts';
 import { services } from '../services';
@@ -85,7 +85,7 @@ async function keepFlights() {
 
   function save() {
     const state = useFlights.getState();
-    const ids = useFollows.getState().follows.map(({ flightId }) => flightId);
+    const ids = followedIds();
     boards.save(state.boards);
     followed.save(Object.fromEntries(Object.entries(state.watched).filter(([id]) => ids.includes(id))));
   }
