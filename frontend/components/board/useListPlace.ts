@@ -48,10 +48,12 @@ export function useListPlace(items: Item[], boardKey: string) {
     let index = Math.max(0, current.getFirstVisibleIndex());
     while (index < rows.length && (rows[index] === 'earlier' || endOf(index) <= top + chipsHeight.current)) index++;
     const flight = rows[index];
-    place.current =
-      typeof flight === 'object'
-        ? { flight, isEarlier: index < rows.indexOf('earlier'), offset: top - (current.getLayout(index)?.y ?? 0) }
-        : null;
+    const offset = top - (current.getLayout(index)?.y ?? 0);
+    const held = place.current;
+    if (typeof flight !== 'object') place.current = null;
+    // A late event from our own scroll finds the row that stands in for the place, which is not a new place.
+    else if (held && indexFor(held, rows) === index) place.current = { ...held, offset };
+    else place.current = { flight, isEarlier: index < rows.indexOf('earlier'), offset };
   }, []);
 
   useLayoutEffect(() => {
