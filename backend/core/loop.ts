@@ -1,3 +1,5 @@
+import { oneAtATime } from '@gyd/domain/oneAtATime';
+
 export interface Loop {
   /** Runs the job now, or straight after the run under way, and resolves when that run has ended. */
   runNow(): Promise<void>;
@@ -15,27 +17,21 @@ export function createLoop(
 ): Loop {
   const stopper = new AbortController();
   let timer: NodeJS.Timeout | undefined;
-  let running = Promise.resolve();
-  let waiting: Promise<void> | null = null;
 
-  async function run() {
-    waiting = null;
+  const runNow: Loop['runNow'] = oneAtATime(async () => {
     clearTimeout(timer);
     if (stopper.signal.aborted) return;
     if (every !== null) timer = setTimeout(() => void runNow(), every);
     await job(stopper.signal).catch((error: unknown) => stopper.signal.aborted || onError(error));
-  }
-
-  function runNow() {
-    return (waiting ??= running = running.then(run));
-  }
+  });
 
   return {
     runNow,
     async stop() {
       stopper.abort();
       clearTimeout(timer);
-      await running;
+      // A run after the abort does nothing, so this waits only for the one under way.
+      await runNow();
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { Flight } from '../flights/flight';
-import { formerBuilding, isFinished, isOver } from '../flights/progress';
+import { formerBuilding, isOver, isStillToCome } from '../flights/progress';
 import { type Building, buildingCode, buildingInQuery, compareTerminals, isWithin } from '../flights/terminal';
 import { toMs } from '../time';
 import { isKnownBuilding } from './chips';
@@ -71,7 +71,7 @@ export function boardNotes(input: NoteInput): BoardNote[] {
     ...(asked && isKnownBuilding(asked, board) ? [{ kind: 'offer', building: asked } as const] : []),
     ...(chosen ? filterNotes(input, chosen) : []),
     ...dayBefore
-      .filter((flight) => !isFinished(flight) && !isOver(flight, now))
+      .filter((flight) => isStillToCome(flight, now))
       .map((flight): BoardNote => ({
         kind: 'overnight',
         flight,

@@ -64,6 +64,8 @@ export function overAt(flight: Flight): number {
 
 export const isOver = (flight: Flight, now: number): boolean => overAt(flight) <= now;
 
+export const isStillToCome = (flight: Flight, now: number): boolean => !isFinished(flight) && !isOver(flight, now);
+
 /** A day after the flight's last known time. A late flight that is then cancelled keeps its estimate here. */
 export const followEndsAt = (flight: Times): number => toMs(flight.actual ?? expectedTime(flight)) + DAY;
 

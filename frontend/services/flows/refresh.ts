@@ -1,5 +1,5 @@
 import type { Direction } from '@gyd/domain/flights/flight';
-import { isFinished, isOver } from '@gyd/domain/flights/progress';
+import { isStillToCome } from '@gyd/domain/flights/progress';
 import { addDays, type BakuDate, bakuDate, MINUTE, SECOND } from '@gyd/domain/time';
 import { tick } from '../../stores/clock';
 import { noteOutcome, useConnection } from '../../stores/connection';
@@ -75,7 +75,7 @@ function cacheAhead(shownKey: string) {
     const isOnShow =
       shownKey === boardKey(today, direction) &&
       date === addDays(today, -1) &&
-      board?.flights.some((it) => !isFinished(it) && !isOver(it, now));
+      board?.flights.some((it) => isStillToCome(it, now));
     if (key !== shownKey && (isDue || isOnShow)) void refreshBoard(date, direction);
   }
 }

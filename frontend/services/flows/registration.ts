@@ -1,11 +1,11 @@
 import type { Registration } from '@gyd/domain/api/routes';
+import { oneAtATime } from '@gyd/domain/oneAtATime';
 import { useConnection } from '../../stores/connection';
 import { useFlights } from '../../stores/flights';
 import { followedIds, markFollows, useFollows } from '../../stores/follows';
 import { currentWords } from '../../stores/settings';
 import { REQUEST_TIMEOUT, type Result } from '../api/transport';
 import { services } from '../services';
-import { oneAtATime } from './schedule';
 
 /** What the server last acknowledged. It is not stored, so every launch registers afresh. */
 let acknowledged: string | null = null;

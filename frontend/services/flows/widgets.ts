@@ -1,9 +1,9 @@
+import { oneAtATime } from '@gyd/domain/oneAtATime';
 import { useFlights } from '../../stores/flights';
 import { followedIds, markFollows, useFollows } from '../../stores/follows';
 import { currentWords } from '../../stores/settings';
 import { type Glance, glanceOf } from '../../widgets/glance';
 import { services } from '../services';
-import { oneAtATime } from './schedule';
 
 export function currentGlance(): Glance {
   const { watched } = useFlights.getState();
