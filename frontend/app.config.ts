@@ -2,9 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 // Expo reads this file with plain Node, which needs a loader for the TypeScript that it imports.
 import 'tsx/cjs';
 import { DEFAULT_APP_ID } from '../domain/appId';
-import { az } from '../domain/i18n/az';
-import { en } from '../domain/i18n/en';
-import { ru } from '../domain/i18n/ru';
+import { textsIn } from '../domain/i18n/resources';
+import { LANGUAGES } from '../domain/language';
 import { version } from '../package.json';
 import { dark } from './theme/palettes';
 import unusedPermissions from './unusedPermissions.json';
@@ -16,6 +15,7 @@ const {
   GOOGLE_SERVICES_FILE,
 } = process.env as Record<string, string | undefined>;
 
+const en = textsIn('en');
 const widget = { name: 'NextFlight', description: en.widget.description };
 
 const config: ExpoConfig = {
@@ -27,10 +27,10 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   locales: Object.fromEntries(
-    Object.entries({ en, az, ru }).map(([language, { app }]) => [
-      language,
-      { ios: { CFBundleDisplayName: app.name }, android: { app_name: app.name } },
-    ]),
+    LANGUAGES.map((language) => {
+      const { name } = textsIn(language).app;
+      return [language, { ios: { CFBundleDisplayName: name }, android: { app_name: name } }];
+    }),
   ),
   ios: { bundleIdentifier: APP_ID, appleTeamId: APPLE_TEAM_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
   android: {

@@ -1,10 +1,10 @@
 import { announce, type Change, firstAnnounced } from '@gyd/domain/alerts/announce';
-import { isSame } from '@gyd/domain/equal';
 import type { Flight, HistoryEntry } from '@gyd/domain/flights/flight';
 import { diffFlight } from '@gyd/domain/flights/history';
 import { makeFlightId } from '@gyd/domain/flights/id';
 import { followEndsAt, isFinished } from '@gyd/domain/flights/progress';
 import { bakuDate, toIso } from '@gyd/domain/time';
+import { deepEqual } from 'fast-equals';
 import type { Tracked } from '../flights/state';
 import { compareRows, matchRows } from './match';
 import { mergeRow, newFlight } from './merge';
@@ -75,7 +75,7 @@ export function reconcile(known: ReadonlyMap<string, Tracked>, read: Read): Reco
     const tracked = known.get(before.id) as Tracked;
     missing.delete(before.id);
     const flight = mergeRow(before, row, tracked.announced.building);
-    if (tracked.missingSince === null && isSame(flight, before)) continue;
+    if (tracked.missingSince === null && deepEqual(flight, before)) continue;
     const { changes, announced } = announce(tracked.announced, flight);
     records.push({ flight, announced, missingSince: null });
     history.push(...diffFlight(before, flight, at));

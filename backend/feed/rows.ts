@@ -5,7 +5,7 @@ import { airlineByCode } from '@gyd/domain/reference/airlines';
 import { placeByCode, placeByName } from '@gyd/domain/reference/places';
 import { LIMITS } from '../core/limits';
 import type { FeedRow, Rows } from './source';
-import { BadValue, fieldsOf, isRecord, plainWord, quote, readSign, readText, readTime, remembered } from './values';
+import { BadValue, fieldsOf, isRecord, plainWord, quote, readOnce, readSign, readText, readTime } from './values';
 
 const DIRECTION_WORDS = new Map<string, Direction>([
   ...['dep', 'departure', 'departures'].map((word) => [word, 'dep'] as const),
@@ -18,8 +18,8 @@ const STATUS_WORDS = new Map<string, FlightStatus>([
   ['ontime', 'scheduled'],
 ]);
 
-const readNumber = remembered(parseFlightNumber);
-const readBuilding = remembered(foldTerminal);
+const readNumber = readOnce(parseFlightNumber);
+const readBuilding = readOnce(foldTerminal);
 
 type Doubt = (doubt: string) => void;
 

@@ -1,3 +1,4 @@
+import { remembered } from '@gyd/domain/remembered';
 import { isBlank, latinCapitals } from '@gyd/domain/text';
 import { parseTime, toIso } from '@gyd/domain/time';
 import { LIMITS } from '../core/limits';
@@ -8,20 +9,11 @@ export class BadValue extends Error {}
 export const quote = (value: unknown): string =>
   typeof value === 'object' && value !== null ? 'a list or object' : JSON.stringify(String(value).slice(0, 40));
 
-/** Remembers a pure function of short strings. A feed repeats the same few values in every row and read. */
-export function remembered<T>(read: (text: string) => T): (text: string) => T {
-  const results = new Map<string, T>();
-  return (text) => {
-    if (results.has(text)) return results.get(text) as T;
-    const result = read(text);
-    if (results.size >= LIMITS.feedRows) results.clear();
-    if (text.length <= LIMITS.textLength) results.set(text, result);
-    return result;
-  };
-}
+/** A feed repeats the same few values in every row and read. */
+export const readOnce = <T>(read: (text: string) => T) => remembered(read, LIMITS.feedRows);
 
 /** "Check-in Desk", "check_in_desk" and "checkInDesk" are one word. */
-export const plainWord = remembered((text) => text.toLowerCase().replace(/[\s_-]/g, ''));
+export const plainWord = readOnce((text) => text.toLowerCase().replace(/[\s_-]/g, ''));
 
 export const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -29,11 +21,11 @@ export const isRecord = (value: unknown): value is Record<string, unknown> =>
 /** Looks up an object's fields whatever their letter case. */
 export function fieldsOf(record: Record<string, unknown>): (name: string) => unknown {
   const fields = new Map<string, unknown>();
-  for (const key in record) fields.set(plainWord(key), record[key]);
+  for (const key in record) fields.set(plainWord(key.slice(0, LIMITS.textLength)), record[key]);
   return (name) => fields.get(plainWord(name));
 }
 
-const tidy = remembered((text) =>
+const tidy = readOnce((text) =>
   isBlank(text)
     ? null
     : text
@@ -52,7 +44,7 @@ export function readText(value: unknown, name: string): string | null {
   return tidy(text);
 }
 
-const isoTime = remembered((text) => {
+const isoTime = readOnce((text) => {
   const time = parseTime(text);
   return time === null ? null : toIso(time);
 });

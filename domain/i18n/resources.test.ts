@@ -1,10 +1,8 @@
 import { expect, test } from 'vitest';
 import { at, flight } from '../../testing/flights';
-import { capitals, pickLanguage } from '../language';
-import { az } from './az';
-import { en } from './en';
+import { capitals, LANGUAGES, pickLanguage } from '../language';
 import { distanceText, flightTitle, shareText } from './phrases';
-import { ru } from './ru';
+import { textsIn } from './resources';
 import { translatorFor } from './translator';
 
 const entries = (resource) =>
@@ -13,9 +11,9 @@ const entries = (resource) =>
   );
 const placeholders = (text) => (text.match(/{{\w+}}/g) ?? []).sort();
 
-test.each(Object.entries({ en, az, ru }))('%s has every key, placeholder and plural form', (language, resource) => {
+test.each(LANGUAGES)('%s has every key, placeholder and plural form', (language) => {
   const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
-  const expected = entries(en)
+  const expected = entries(textsIn('en'))
     .filter(([key]) => !key.endsWith('_one'))
     .flatMap(([key, text]) =>
       (key.endsWith('_other') ? forms.map((form) => key.replace(/other$/, form)) : [key]).map((it) => [
@@ -23,7 +21,7 @@ test.each(Object.entries({ en, az, ru }))('%s has every key, placeholder and plu
         placeholders(text),
       ]),
     );
-  expect(Object.fromEntries(entries(resource).map(([key, text]) => [key, placeholders(text)]))).toEqual(
+  expect(Object.fromEntries(entries(textsIn(language)).map(([key, text]) => [key, placeholders(text)]))).toEqual(
     Object.fromEntries(expected),
   );
 });

@@ -1,18 +1,17 @@
 import { createInstance, type TFunction } from 'i18next';
 import { type Language, LANGUAGES } from '../language';
-import { az } from './az';
-import { en } from './en';
-import { ru } from './ru';
+import { remembered } from '../remembered';
+import { textsIn } from './resources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: ReturnType<typeof textsIn<'en'>> };
   }
 }
 
 export const i18n = createInstance();
 void i18n.init({
-  resources: { en: { translation: en }, az: { translation: az }, ru: { translation: ru } },
+  resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: textsIn(language) }])),
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
@@ -29,13 +28,9 @@ const MOST_REMEMBERED = 5000;
 
 /** A list words the same few phrases for row after row, and i18next takes its time over each. */
 function remembering(t: TFunction): TFunction {
-  const texts = new Map<string, string>();
-  return ((...args: [string, object?]) => {
-    const key = JSON.stringify(args);
-    if (texts.size >= MOST_REMEMBERED) texts.clear();
-    if (!texts.has(key)) texts.set(key, (t as unknown as (...given: typeof args) => string)(...args));
-    return texts.get(key);
-  }) as TFunction;
+  const word = t as unknown as (...args: unknown[]) => string;
+  const wordOnce = remembered((args) => word(...(JSON.parse(args) as unknown[])), MOST_REMEMBERED);
+  return ((key: string, values: object = {}) => wordOnce(JSON.stringify([key, values]))) as TFunction;
 }
 
 const translators = Object.fromEntries(

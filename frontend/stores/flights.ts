@@ -1,8 +1,8 @@
 import type { Freshness } from '@gyd/domain/api/freshness';
-import { isSame } from '@gyd/domain/equal';
 import { type Direction, DIRECTIONS, type Flight, type HistoryEntry } from '@gyd/domain/flights/flight';
 import { diffFlight, HISTORY_LIMIT, mergeHistory } from '@gyd/domain/flights/history';
 import { type BakuDate, bakuDate, dateOfDay, DAYS } from '@gyd/domain/time';
+import { deepEqual } from 'fast-equals';
 import { create } from 'zustand';
 
 export interface Received {
@@ -40,7 +40,7 @@ export const keep = <Value>(record: Record<string, Value>, isKept: (key: string,
   Object.fromEntries(Object.entries(record).filter(([key, value]) => isKept(key, value)));
 
 /** Keeps the object of an unchanged flight, so that its row does not render again. */
-const unlessSame = (known: Flight | undefined, flight: Flight) => (known && isSame(known, flight) ? known : flight);
+const unlessSame = (known: Flight | undefined, flight: Flight) => (known && deepEqual(known, flight) ? known : flight);
 
 function updated(known: Watched | undefined, flight: Flight, received: Received): Watched {
   if (!known) return { ...received, flight, history: null };
@@ -75,7 +75,7 @@ export function receiveFlight(flight: Flight, received: Received): void {
   useFlights.setState(({ boards, watched }) => {
     const key = boardKey(bakuDate(flight.scheduled), flight.direction);
     const board = boards[key];
-    const isChanged = board?.flights.some((row) => row.id === flight.id && !isSame(row, flight));
+    const isChanged = board?.flights.some((row) => row.id === flight.id && !deepEqual(row, flight));
     return {
       watched: { ...watched, [flight.id]: updated(watched[flight.id], flight, received) },
       boards:

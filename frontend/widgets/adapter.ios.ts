@@ -1,4 +1,4 @@
-import { isSame } from '@gyd/domain/equal';
+import { deepEqual } from 'fast-equals';
 import { type Widgets } from '../services/services';
 import { device } from '../services/platform/device';
 import type { Glance } from './glance';
@@ -10,7 +10,7 @@ let written: unknown;
 /** iOS allows a widget few reloads a day, so a timeline that says the same is not written again. */
 function writeTimeline(timeline: Glance['timeline']) {
   const content = timeline.map(({ at, card }, index) => [index && at, card]);
-  if (isSame(content, written)) return;
+  if (deepEqual(content, written)) return;
   nextFlightWidget.updateTimeline(timeline.map(({ at, card }) => ({ date: new Date(at), props: card })));
   written = content;
 }

@@ -50,9 +50,9 @@ export function NothingYet({ failure, retry }: { failure: Failure | undefined; r
   if (!failure) {
     return (
       <View style={styles.loading}>
-        <ActivityIndicator color={accent} aria-label={t('board.loading')} />
+        <ActivityIndicator color={accent} aria-label={t('freshness.loading')} />
         <Text type="small" color="soft">
-          {t('board.loading')}
+          {t('freshness.loading')}
         </Text>
       </View>
     );

@@ -21,10 +21,10 @@ export function FollowNotice() {
       <Strip
         tone="blue"
         icon="notifications-off-outline"
-        text={t('follows.alertsOff')}
-        action={run ? { label: t('follows.allow'), run } : undefined}
+        text={t('push.alertsOff')}
+        action={run ? { label: t('push.allow'), run } : undefined}
       />
     );
   }
-  return hasFailed && isQueued ? <Strip tone="grey" icon="cloud-upload-outline" text={t('follows.queued')} /> : null;
+  return hasFailed && isQueued ? <Strip tone="grey" icon="cloud-upload-outline" text={t('push.queued')} /> : null;
 }

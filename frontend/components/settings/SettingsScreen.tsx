@@ -78,8 +78,8 @@ export function SettingsScreen() {
             />
             <SettingRow
               icon="shield-checkmark-outline"
-              title={t('settings.privacy')}
-              subline={t('settings.privacyText')}
+              title={t('privacy.title')}
+              subline={t('privacy.summary')}
             />
             <SettingRow
               icon="information-circle-outline"

@@ -33,8 +33,8 @@ function toPermission({ canAskAgain, status }: Notifications.NotificationPermiss
 async function createChannels({ t }: Translator) {
   if (Platform.OS !== 'android') return;
   const { HIGH, LOW } = Notifications.AndroidImportance;
-  await Notifications.setNotificationChannelAsync(CHANNELS.aloud, { name: t('alert.channel'), importance: HIGH });
-  await Notifications.setNotificationChannelAsync(CHANNELS.quiet, { name: t('alert.quietChannel'), importance: LOW });
+  await Notifications.setNotificationChannelAsync(CHANNELS.aloud, { name: t('push.channel'), importance: HIGH });
+  await Notifications.setNotificationChannelAsync(CHANNELS.quiet, { name: t('push.quietChannel'), importance: LOW });
 }
 
 async function presentOnAndroid(message: AlertMessage) {
