@@ -1,4 +1,4 @@
-import { followEndsAt } from '@gyd/domain/flights/progress';
+import { followEndsAt } from '@gyd/domain/flights/relevance';
 import { addDays, bakuDate, bakuMidnight, toMs } from '@gyd/domain/time';
 import { inChunks } from '../core/database';
 import type { Database } from '../core/tables';

@@ -1,9 +1,8 @@
 import { freshnessHeaders } from '@gyd/domain/api/freshness';
-import { bakuDate, type Clock, dateOfDay, readDay, SECOND, toIso } from '@gyd/domain/time';
+import { bakuDate, type Clock, dateOfDay, readDay, toIso } from '@gyd/domain/time';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { ApiError } from '../core/errors';
 import { serve } from '../core/http';
-import { replayWhileSame } from '../core/replay';
 import type { Database } from '../core/tables';
 import type { Airport } from './airport';
 import { asServed, boardBytes } from './boards';
@@ -23,9 +22,13 @@ export function flightRoutes(app: FastifyInstance, { db, airport, clock, staleAf
   function stateFor(reply: FastifyReply) {
     const { state } = airport;
     if (!state) throw new ApiError(503, 'source_unavailable', 'The flight source has not been read yet.');
-    const { readAt, scope } = state.reading;
+    const { readAt, scope, revision } = state.reading;
     reply.headers(
-      freshnessHeaders({ fetchedAt: toIso(readAt), staleAt: readAt + staleAfter, demo: scope !== 'live' }, clock()),
+      freshnessHeaders(
+        { fetchedAt: toIso(readAt), staleAt: readAt + staleAfter, demo: scope !== 'live' },
+        revision,
+        clock(),
+      ),
     );
     return state;
   }
@@ -37,29 +40,17 @@ export function flightRoutes(app: FastifyInstance, { db, airport, clock, staleAf
     return { state, flight };
   }
 
-  // A board's headers count its freshness in seconds, so a reply holds for one read and one second.
-  const replayed = replayWhileSame(app, () => [airport.state, Math.floor(clock() / SECOND)]);
-
-  serve(
-    app,
-    'board',
-    ({ params, reply }) => {
-      const today = bakuDate(clock());
-      const day = readDay(params.day, today);
-      if (!day)
-        throw new ApiError(
-          400,
-          'day_out_of_range',
-          `The board covers yesterday, today (${today}) and tomorrow in Baku.`,
-        );
-      const { plain, gzip } = boardBytes(stateFor(reply), dateOfDay(day, today), params.direction);
-      reply.header('vary', 'accept-encoding');
-      if (!acceptsGzip(reply.request.headers['accept-encoding'])) return plain;
-      reply.header('content-encoding', 'gzip');
-      return gzip;
-    },
-    replayed,
-  );
+  serve(app, 'board', ({ params, reply }) => {
+    const today = bakuDate(clock());
+    const day = readDay(params.day, today);
+    if (!day)
+      throw new ApiError(400, 'day_out_of_range', `The board covers yesterday, today (${today}) and tomorrow in Baku.`);
+    const { plain, gzip } = boardBytes(stateFor(reply), dateOfDay(day, today), params.direction);
+    reply.header('vary', 'accept-encoding');
+    if (!acceptsGzip(reply.request.headers['accept-encoding'])) return plain;
+    reply.header('content-encoding', 'gzip');
+    return gzip;
+  });
 
   serve(app, 'flight', ({ params, reply }) => {
     const { flight, state } = flightFor(params.id, reply);

@@ -3,10 +3,12 @@ import { alertMessageSchema } from '../alerts/alert';
 import { DIRECTIONS, flightSchema, historyEntrySchema, timeSchema } from '../flights/flight';
 import { parseFlightId } from '../flights/id';
 import { LANGUAGES } from '../language';
-import { DAYS, isDate } from '../time';
+import { DAYS, isDate, SECOND } from '../time';
 import { weatherSchema } from '../weather';
 
 export const FOLLOW_LIMIT = 20;
+/** How long `GET /changes` waits for news. */
+export const CHANGES_HELD_FOR = 25 * SECOND;
 const TOKEN_LENGTH_LIMIT = 1024;
 
 const text = (expected: string, isValid: (value: string) => boolean) =>
@@ -66,6 +68,11 @@ export const ROUTES = {
     params: z.object({ id: flightId }),
     body: none,
     reply: z.array(historyEntrySchema),
+  }),
+  changes: route('GET', '/changes', {
+    params: z.object({ since: text('the revision of an earlier reply', (revision) => /^\d{1,15}$/.test(revision)) }),
+    body: none,
+    reply: z.object({ revision: z.number(), startOver: z.boolean(), flights: z.array(flightSchema) }),
   }),
   weather: route('GET', '/weather', {
     params: z.object({ place: text('an IATA code such as GYD', (code) => /^[A-Za-z]{3}$/.test(code)) }),
