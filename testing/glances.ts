@@ -1,12 +1,10 @@
 import { translatorFor } from '@gyd/domain/i18n/translator';
 import type { Language } from '@gyd/domain/language';
-import { at, flight, ms } from './flights';
+import { at, flight } from './flights';
 
 export const followedFlight = (fields: Record<string, unknown>, fetchedAt = '10:00') => ({
   flight: flight('J2 075', { terminal: 'T2 South', gate: '4', ...fields }, { demo: true }),
-  freshness: { fetchedAt: at(fetchedAt), staleAt: ms(fetchedAt), demo: true },
-  receivedAt: ms(fetchedAt),
-  history: null,
+  fetchedAt: at(fetchedAt),
 });
 
 const WORDS = {

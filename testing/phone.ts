@@ -42,6 +42,7 @@ async function freshModules() {
     ...(await import('../frontend/services/flows/registration')),
     ...(await import('../frontend/services/flows/start')),
     ...(await import('../frontend/services/push/localPush')),
+    ...(await import('../frontend/stores/alertStatus')),
     ...(await import('../frontend/stores/connection')),
     ...(await import('../frontend/stores/flights')),
     ...(await import('../frontend/stores/follows')),

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { stillHolds } from '@gyd/domain/alerts/announce';
 import { wordAlert } from '@gyd/domain/alerts/wording';
 import type { Flight } from '@gyd/domain/flights/flight';
-import { shownTime } from '@gyd/domain/flights/progress';
+import { shownTime } from '@gyd/domain/flights/phase';
 import { translatorFor } from '@gyd/domain/i18n/translator';
 import { type Clock, HOUR, MINUTE, SECOND, toIso, toMs } from '@gyd/domain/time';
 import { inChunks } from '../core/database';

@@ -1,4 +1,4 @@
-import { expectedTime, isFinished } from '@gyd/domain/flights/progress';
+import { expectedTime, outcomeOf } from '@gyd/domain/flights/phase';
 import { addDays, bakuDate, bakuMidnight, HOUR, toMs } from '@gyd/domain/time';
 import type { Reading, Tracked } from '../flights/state';
 import { DAYS_KEPT } from '../flights/retention';
@@ -28,7 +28,7 @@ export function isFrozen(known: Iterable<Tracked>, { changedAt }: Reading, now: 
   if (now - changedAt < FROZEN_AFTER) return false;
   const fellDue = [...known].filter(({ flight, missingSince }) => {
     const due = toMs(expectedTime(flight));
-    return missingSince === null && !isFinished(flight) && due > changedAt && due <= now;
+    return missingSince === null && outcomeOf(flight) === 'pending' && due > changedAt && due <= now;
   });
   return fellDue.length >= SEVERAL;
 }

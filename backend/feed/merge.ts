@@ -1,6 +1,6 @@
 import type { Flight } from '@gyd/domain/flights/flight';
 import { numberKey } from '@gyd/domain/flights/number';
-import { isFinished } from '@gyd/domain/flights/progress';
+import { outcomeOf } from '@gyd/domain/flights/phase';
 import { type Building, buildingOf, isMove } from '@gyd/domain/flights/terminal';
 import type { FeedRow } from './source';
 
@@ -20,7 +20,17 @@ function keptNumbers(
 }
 
 export function newFlight(id: string, { gateUnread: _, ...row }: FeedRow, demo: boolean): Flight {
-  return { id, ...row, movedFrom: null, unconfirmedSince: null, demo };
+  return {
+    id,
+    ...row,
+    firstScheduled: null,
+    finishedAt: null,
+    movedFrom: null,
+    movedAt: null,
+    formerGate: null,
+    unconfirmedSince: null,
+    demo,
+  };
 }
 
 /** A known flight brought up to date. `lastBuilding` is the last one it had, even if its terminal has since gone blank. */
@@ -32,6 +42,6 @@ export function mergeRow(known: Flight, row: FeedRow, lastBuilding: Building | n
   // The old terminal's gate would send people astray, so a move drops it.
   if (row.gateUnread && !hasMoved) Object.assign(flight, { gate: known.gate, checkInDesk: known.checkInDesk });
   // Sources drop the estimate once a flight is finished, which is not a return to the schedule.
-  if (row.revised === null && (row.actual !== null || isFinished(flight))) flight.revised = known.revised;
+  if (row.revised === null && (row.actual !== null || outcomeOf(flight) !== 'pending')) flight.revised = known.revised;
   return flight;
 }

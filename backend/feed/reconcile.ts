@@ -2,7 +2,8 @@ import { announce, type Change, firstAnnounced } from '@gyd/domain/alerts/announ
 import type { Flight, HistoryEntry } from '@gyd/domain/flights/flight';
 import { diffFlight } from '@gyd/domain/flights/history';
 import { makeFlightId } from '@gyd/domain/flights/id';
-import { followEndsAt, isFinished } from '@gyd/domain/flights/progress';
+import { outcomeOf } from '@gyd/domain/flights/phase';
+import { followEndsAt } from '@gyd/domain/flights/relevance';
 import { bakuDate, toIso } from '@gyd/domain/time';
 import { deepEqual } from 'fast-equals';
 import type { Tracked } from '../flights/state';
@@ -45,7 +46,7 @@ function addNew(rows: FeedRow[], known: ReadonlyMap<string, Tracked>, demo: bool
 
 /** A missing flight is kept as it was, and marked once it has stayed missing from a board that is otherwise listed. */
 function noteMissing(missing: Tracked[], { rows, readAt, previousReadAt, unconfirmedAfter }: Read): Tracked[] {
-  const expected = missing.filter(({ flight }) => !isFinished(flight) && !flight.unconfirmedSince);
+  const expected = missing.filter(({ flight }) => outcomeOf(flight) === 'pending' && !flight.unconfirmedSince);
   const listedBoards = new Set(expected.length > 0 ? rows.map(boardOf) : []);
   return expected.flatMap((tracked): Tracked[] => {
     const { flight, missingSince } = tracked;

@@ -53,14 +53,18 @@ function readCodeShares(value: unknown, ownKey: string, doubt: Doubt): string[] 
   return [...shares.values()];
 }
 
-function readCity(code: string | null, name: string | null): Pick<Flight, 'cityCode' | 'cityNames'> {
+function readCity(code: string | null, name: string | null): Pick<Flight, 'cityCode' | 'cityNames' | 'cityPosition'> {
   if (!code && !name) throw new BadValue('cityCode is missing');
   if (code && !/^[A-Z\d]{3,4}$/i.test(code))
     throw new BadValue(`cityCode ${quote(code)} is not an airport code such as IST`);
   const place = code ? placeByCode(code.toUpperCase()) : placeByName(name ?? '');
   const cityCode = place?.code ?? code?.toUpperCase() ?? '';
   const shown = name ?? cityCode;
-  return { cityCode, cityNames: place?.names ?? { en: shown, az: shown, ru: shown } };
+  return {
+    cityCode,
+    cityNames: place?.names ?? { en: shown, az: shown, ru: shown },
+    cityPosition: place ? { lat: place.lat, lon: place.lon } : null,
+  };
 }
 
 function readPosition(value: unknown): Flight['position'] {

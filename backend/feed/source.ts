@@ -2,7 +2,10 @@ import type { Flight } from '@gyd/domain/flights/flight';
 import type { Scope } from '../core/tables';
 
 /** One flight as a source tells it, in our spelling. */
-export type FeedRow = Omit<Flight, 'id' | 'movedFrom' | 'unconfirmedSince' | 'demo'> & {
+export type FeedRow = Omit<
+  Flight,
+  'id' | 'firstScheduled' | 'finishedAt' | 'movedFrom' | 'movedAt' | 'formerGate' | 'unconfirmedSince' | 'demo'
+> & {
   /** The source has yet to learn the gate and desk, so the known ones stand. */
   gateUnread?: boolean;
 };

@@ -1,5 +1,5 @@
 import type { Flight, FlightStatus } from '../flights/flight';
-import { expectedTime, hasOperated, isCalledOff } from '../flights/progress';
+import { expectedTime, outcomeOf } from '../flights/phase';
 import { type Building, buildingCode, buildingOf, isWithin } from '../flights/terminal';
 import { MINUTE, toMs } from '../time';
 import type { AlertKind } from './alert';
@@ -90,12 +90,12 @@ export function announce(told: Announced, flight: Flight): { changes: Change[]; 
 /** Whether an alert of this kind is still true and useful. One that waited in a queue may have been overtaken. */
 export function stillHolds(kind: AlertKind, flight: Flight): boolean {
   if (kind === 'cancelled' || kind === 'diverted') return flight.status === kind;
-  if (isCalledOff(flight)) return false;
-  const hasLeft = flight.direction === 'dep' && hasOperated(flight);
+  if (outcomeOf(flight) === 'calledOff') return false;
+  const hasLeft = flight.direction === 'dep' && outcomeOf(flight) === 'operated';
   const holds: Record<typeof kind, boolean> = {
     gate: flight.gate !== null && !hasLeft,
     terminal: flight.terminal !== null && !hasLeft,
-    time: !hasOperated(flight),
+    time: outcomeOf(flight) !== 'operated',
     checkin: flight.status === 'checkin_open' || flight.status === 'delayed',
     boarding: flight.status === 'boarding',
     landed: STAGES[flight.status] === 'landed',

@@ -1,5 +1,5 @@
 import type { Flight } from '../flights/flight';
-import { expectedTime } from '../flights/progress';
+import { expectedTime } from '../flights/phase';
 import { type Building, buildingOf, foldTerminal, isMove } from '../flights/terminal';
 import { buildingName, flightFacts, flightTitle, NO_VALUE, withDemoLabel } from '../i18n/phrases';
 import type { Translator } from '../i18n/translator';

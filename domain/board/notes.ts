@@ -1,5 +1,6 @@
 import type { Flight } from '../flights/flight';
-import { formerBuilding, isOver, isStillToCome } from '../flights/progress';
+import { formerBuilding } from '../flights/advice';
+import { isOver, isStillToCome } from '../flights/relevance';
 import { type Building, buildingCode, buildingInQuery, compareTerminals, isWithin } from '../flights/terminal';
 import { toMs } from '../time';
 import { isKnownBuilding } from './chips';

@@ -1,5 +1,6 @@
 import type { Flight } from '../flights/flight';
-import { isOver, troubleOf } from '../flights/progress';
+import { troubleOf } from '../flights/phase';
+import { isOver } from '../flights/relevance';
 import { type Building, isWithin } from '../flights/terminal';
 import { compareText, foldText } from '../text';
 import { toMs } from '../time';

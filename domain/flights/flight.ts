@@ -22,6 +22,8 @@ export type FlightStatus = (typeof STATUSES)[number];
 export const timeSchema = z.string().check(z.refine((text) => !Number.isNaN(Date.parse(text)), 'not a time'));
 const maybeTime = z.nullable(timeSchema);
 const maybeText = z.nullable(z.string());
+/** For a field that records of an earlier release lack. */
+const added = <Schema extends z.ZodMiniType>(schema: Schema) => z._default(z.nullable(schema), null);
 
 /** What is known of a flight. It holds nothing that changes on a mere re-read, so equal records mean no news. */
 export const flightSchema = z.object({
@@ -34,14 +36,23 @@ export const flightSchema = z.object({
   /** Empty when the source names a city that our table lacks. */
   cityCode: z.string(),
   cityNames: z.object({ en: z.string(), az: z.string(), ru: z.string() }),
+  /** Where that city's airport is. */
+  cityPosition: added(z.object({ lat: z.number(), lon: z.number() })),
   scheduled: timeSchema,
+  /** The first scheduled time seen, while `scheduled` is another. */
+  firstScheduled: added(timeSchema),
   revised: maybeTime,
   actual: maybeTime,
+  /** When it left, landed or was called off, as near as the reads of the source tell. */
+  finishedAt: added(timeSchema),
   terminal: maybeText,
   terminalHall: maybeText,
   /** The terminal or hall that the flight last left. */
   movedFrom: z.nullable(z.object({ terminal: z.string(), terminalHall: maybeText })),
+  movedAt: added(timeSchema),
   gate: maybeText,
+  /** The gate that it last left, within its terminal. */
+  formerGate: added(z.string()),
   checkInDesk: maybeText,
   // A status from a newer server must not cost an older app its whole board.
   status: z.catch(z.enum(STATUSES), 'unknown'),

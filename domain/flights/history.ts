@@ -1,6 +1,6 @@
 import { toMs } from '../time';
 import type { Flight, HistoryEntry } from './flight';
-import { expectedTime } from './progress';
+import { expectedTime } from './phase';
 import { buildingCode, buildingOf } from './terminal';
 
 const TRACKED: [HistoryEntry['field'], (flight: Flight) => string | null][] = [

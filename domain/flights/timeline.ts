@@ -1,32 +1,33 @@
-import type { Flight, FlightStatus } from './flight';
-import { hasOperated, isCalledOff, shownTime } from './progress';
+import type { Flight } from './flight';
+import { outcomeOf, type Phase, phaseOf, shownTime } from './phase';
 
 export interface TimelineStep {
-  status: FlightStatus;
+  status: Phase;
   reached: boolean;
   /** Only ever a time that the source gave. */
   time: string | null;
 }
 
-const DEPARTURE: FlightStatus[] = ['checkin_open', 'boarding', 'gate_closed', 'departed'];
-const ARRIVAL: FlightStatus[] = ['en_route', 'landed', 'arrived'];
+const STEPS: Record<Flight['direction'], Phase[]> = {
+  dep: ['checkin_open', 'boarding', 'gate_closed', 'departed'],
+  arr: ['en_route', 'landed', 'arrived'],
+};
 
 export function timelineOf(flight: Flight): TimelineStep[] {
-  if (isCalledOff(flight)) {
+  const [phase, outcome] = [phaseOf(flight), outcomeOf(flight)];
+  if (outcome === 'calledOff') {
     return [
       { status: 'scheduled', reached: true, time: flight.scheduled },
-      { status: flight.status, reached: true, time: null },
+      { status: phase, reached: true, time: null },
     ];
   }
-  const departs = flight.direction === 'dep';
-  const steps = departs ? DEPARTURE : ARRIVAL;
-  const operated = departs ? 'departed' : 'landed';
-  const current = !departs && flight.status === 'departed' ? 'en_route' : flight.status;
-  const reached = Math.max(steps.indexOf(current), hasOperated(flight) ? steps.indexOf(operated) : -1);
-  const times: Partial<Record<FlightStatus, string | null>> = {
+  const steps = STEPS[flight.direction];
+  const operated = flight.direction === 'dep' ? 'departed' : 'landed';
+  const reached = Math.max(steps.indexOf(phase), outcome === 'operated' ? steps.indexOf(operated) : -1);
+  const times: Partial<Record<Phase, string | null>> = {
     checkin_open: flight.checkInOpen,
     boarding: flight.boardingStart,
-    [operated]: hasOperated(flight) ? flight.actual : shownTime(flight),
+    [operated]: outcome === 'operated' ? flight.actual : shownTime(flight),
   };
   return steps.map((status, index) => ({ status, reached: index <= reached, time: times[status] ?? null }));
 }

@@ -1,5 +1,6 @@
 import type { Flight } from '../flights/flight';
-import { formerBuilding, isCalledOff, shownStatus, shownTime } from '../flights/progress';
+import { formerBuilding } from '../flights/advice';
+import { outcomeOf, phaseOf, shownTime } from '../flights/phase';
 import { type Building, buildingOf, type Hall, HALLS, type MaybeBuilding, terminalNumber } from '../flights/terminal';
 import { bakuClock, bakuDate, type Instant, MINUTE, shiftedClock } from '../time';
 import type { Translator } from './translator';
@@ -51,7 +52,7 @@ export function durationText({ t }: Translator, ms: number): string {
 export const distanceText = ({ t }: Translator, km: number): string =>
   t('format.km', { km: String(km).replace(/\B(?=(\d{3})+$)/g, t('format.thousands')) });
 
-export const statusText = ({ t }: Translator, flight: Flight): string => t(`status.${shownStatus(flight)}`);
+export const statusText = ({ t }: Translator, flight: Flight): string => t(`status.${phaseOf(flight)}`);
 
 export const gateText = ({ t }: Translator, flight: Flight): string =>
   t('flight.gate', { gate: flight.gate ?? NO_VALUE });
@@ -72,7 +73,7 @@ export const withDemoLabel = ({ t }: Translator, { demo }: Flight, text: string)
 /** When and where, as far as they are known. A flight that is called off has no place to go to. */
 export function flightFacts(words: Translator, flight: Flight): string[] {
   const time = inBakuTime(words, shiftedClock(shownTime(flight), flight.scheduled));
-  if (isCalledOff(flight)) return [time];
+  if (outcomeOf(flight) === 'calledOff') return [time];
   const departs = flight.direction === 'dep';
   return [
     time,

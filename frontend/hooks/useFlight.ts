@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { refreshFlight } from '../services/flows/refresh';
 import { useConnection } from '../stores/connection';
+import { dataStateOf } from '../stores/dataState';
 import { findOnBoards, useFlights, watchFlight } from '../stores/flights';
 import { useKeepFresh } from './useKeepFresh';
 
@@ -20,5 +21,6 @@ export function useFlight() {
   }, [id, isValid]);
   useKeepFresh(refresh);
   const watched = useMemo(() => (boards ? findOnBoards(boards, id) : held), [boards, held, id]);
-  return { watched, failure: isValid ? failure : 'missing', refresh } as const;
+  const dataState = dataStateOf(watched, isValid ? failure : 'missing');
+  return { flight: watched?.flight, history: watched?.history ?? null, dataState, refresh };
 }

@@ -3,9 +3,11 @@ import { create } from 'zustand';
 
 const TICK = 10 * SECOND;
 
-export const useClock = create(() => ({ now: Date.now() }));
+export const currentTime = (): number => Date.now();
 
-export const tick = () => useClock.setState({ now: Date.now() });
+export const useClock = create(() => ({ now: currentTime() }));
+
+export const tick = () => useClock.setState({ now: currentTime() });
 
 /** Ticks on the clock's own ten seconds, so that a minute or a day turns on time. */
 export function runClock(): () => void {

@@ -114,3 +114,11 @@ export function watchFlight(id: string): Watched | undefined {
   if (found && !watched[id]) useFlights.setState({ watched: { ...watched, [id]: found } });
   return found;
 }
+
+/** Those of these flights that the device holds, each with the time of its data. */
+export function heldFlights(ids: string[]): { flight: Flight; fetchedAt: string }[] {
+  const { watched } = useFlights.getState();
+  return ids
+    .flatMap((id) => watched[id] ?? [])
+    .map(({ flight, freshness }) => ({ flight, fetchedAt: freshness.fetchedAt }));
+}

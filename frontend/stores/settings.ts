@@ -1,5 +1,5 @@
 import type { AlertSwitches } from '@gyd/domain/alerts/alert';
-import { LEAD_MINUTES } from '@gyd/domain/flights/progress';
+import { LEAD_MINUTES } from '@gyd/domain/flights/advice';
 import type { Building } from '@gyd/domain/flights/terminal';
 import { translatorFor } from '@gyd/domain/i18n/translator';
 import { type Language, pickLanguage } from '@gyd/domain/language';

@@ -1,5 +1,5 @@
 import type { Flight } from '@gyd/domain/flights/flight';
-import { type shownStatus, troubleOf } from '@gyd/domain/flights/progress';
+import { type Phase, troubleOf } from '@gyd/domain/flights/phase';
 import type { Tone } from './palettes';
 
 /** Amber and red mean delay and cancellation, and nothing else. */
@@ -17,7 +17,7 @@ export const STATUS_LOOKS = {
   diverted: { tone: 'accent', icon: 'git-branch' },
   unknown: { tone: 'grey', icon: 'help-circle' },
   unconfirmed: { tone: 'grey', icon: 'help-circle' },
-} as const satisfies Record<ReturnType<typeof shownStatus>, { tone: Tone; icon: string }>;
+} as const satisfies Record<Phase, { tone: Tone; icon: string }>;
 
 export function troubleTone(flight: Flight): 'amber' | 'red' | null {
   const trouble = troubleOf(flight);

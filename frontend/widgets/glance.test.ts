@@ -7,7 +7,7 @@ import { glanceOf } from './glance';
 
 const glance = (flights, now = '10:00', fetchedAt = now) =>
   glanceOf(
-    flights.map((it) => ({ flight: it, freshness: { fetchedAt: at(fetchedAt) } })),
+    flights.map((it) => ({ flight: it, fetchedAt: at(fetchedAt) })),
     translatorFor('en'),
     ms(now),
   );

@@ -1,9 +1,10 @@
+import type { Flight } from '@gyd/domain/flights/flight';
 import { flightPath } from '@gyd/domain/flights/id';
-import { isFinished, isOver, overAt, shownStatus, shownTime } from '@gyd/domain/flights/progress';
+import { outcomeOf, phaseOf, shownTime } from '@gyd/domain/flights/phase';
+import { isOver, overAt } from '@gyd/domain/flights/relevance';
 import { buildingTag, flightTitle, gateText, inBakuTime, momentText, statusText } from '@gyd/domain/i18n/phrases';
 import type { Translator } from '@gyd/domain/i18n/translator';
 import { addDays, bakuClock, bakuDate, bakuMidnight, HOUR, MINUTE, toMs } from '@gyd/domain/time';
-import type { Watched } from '../stores/flights';
 import { dark } from '../theme/palettes';
 import { STATUS_LOOKS, troubleTone } from '../theme/statusLooks';
 
@@ -13,6 +14,12 @@ const ACTIVITY_STARTS_BEFORE = { dep: 4 * HOUR, arr: HOUR };
 const STALE_AFTER = 30 * MINUTE;
 /** How long "Landed" or "Departed" stays up before the next flight. */
 const LINGER = 30 * MINUTE;
+
+export interface DatedFlight {
+  flight: Flight;
+  /** When the source was last read for it. */
+  fetchedAt: string;
+}
 
 type Color = `#${string}`;
 
@@ -48,17 +55,17 @@ export interface Glance {
   activities: { flightId: string; card: Card; staleAt: number; canStart: boolean; isOver: boolean }[];
 }
 
-const staleAt = ({ freshness }: Watched) => toMs(freshness.fetchedAt) + STALE_AFTER;
+const staleAt = ({ fetchedAt }: DatedFlight) => toMs(fetchedAt) + STALE_AFTER;
 
 /** A flight that the source still listed as to come stays up; with no news, the widget moves on by the clock. */
-const leavesAt = ({ flight, freshness }: Watched) =>
-  Math.max(toMs(shownTime(flight)), Math.min(toMs(freshness.fetchedAt), overAt(flight))) + LINGER;
+const leavesAt = ({ flight, fetchedAt }: DatedFlight) =>
+  Math.max(toMs(shownTime(flight)), Math.min(toMs(fetchedAt), overAt(flight))) + LINGER;
 
-function cardOf(watched: Watched | undefined, words: Translator, now: number): Card {
+function cardOf(dated: DatedFlight | undefined, words: Translator, now: number): Card {
   const { t } = words;
   const colors = { background: dark.page, ink: dark.text, faint: dark.grey };
-  if (!watched) return { ...colors, url: `${LINK_SCHEME}/`, title: t('widget.empty') };
-  const { flight, freshness } = watched;
+  if (!dated) return { ...colors, url: `${LINK_SCHEME}/`, title: t('widget.empty') };
+  const { flight, fetchedAt } = dated;
   return {
     ...colors,
     url: LINK_SCHEME + flightPath(flight.id),
@@ -68,22 +75,22 @@ function cardOf(watched: Watched | undefined, words: Translator, now: number): C
       clock: bakuClock(shownTime(flight)),
       when: inBakuTime(words, momentText(words, shownTime(flight), now)),
       place: `${buildingTag(words, flight)} · ${gateText(words, flight)}`,
-      gate: flight.status === 'cancelled' ? statusText(words, flight) : gateText(words, flight),
+      gate: phaseOf(flight) === 'cancelled' ? statusText(words, flight) : gateText(words, flight),
       status: statusText(words, flight),
-      color: dark[troubleTone(flight) ?? STATUS_LOOKS[shownStatus(flight)].tone],
-      asOf: t('detail.asOf', { time: momentText(words, freshness.fetchedAt, now) }),
+      color: dark[troubleTone(flight) ?? STATUS_LOOKS[phaseOf(flight)].tone],
+      asOf: t('detail.asOf', { time: momentText(words, fetchedAt, now) }),
       label: flight.demo ? t('app.demo') : '',
-      isStale: now >= staleAt(watched),
+      isStale: now >= staleAt(dated),
       staleNote: t('widget.stale'),
     },
   };
 }
 
 /** Turns the followed flights into what every widget and live activity shows, now and until they are all over. */
-export function glanceOf(followed: Watched[], words: Translator, now: number): Glance {
+export function glanceOf(followed: DatedFlight[], words: Translator, now: number): Glance {
   const inOrder = [...followed].sort((a, b) => toMs(shownTime(a.flight)) - toMs(shownTime(b.flight)));
   // One that is over gives way at once to one whose window has opened.
-  const hasBegun = ({ flight }: Watched, at: number) =>
+  const hasBegun = ({ flight }: DatedFlight, at: number) =>
     at >= Math.min(toMs(flight.scheduled), toMs(shownTime(flight))) - ACTIVITY_STARTS_BEFORE[flight.direction];
   const nextAt = (at: number) => {
     const showable = inOrder.filter((it) => leavesAt(it) > at);
@@ -100,7 +107,7 @@ export function glanceOf(followed: Watched[], words: Translator, now: number): G
         flightId: it.flight.id,
         card: cardOf(it, words, now),
         staleAt: staleAt(it),
-        canStart: !isFinished(it.flight),
+        canStart: outcomeOf(it.flight) === 'pending',
         isOver: isOver(it.flight, now) || now >= leavesAt(it),
       })),
   };

@@ -1,5 +1,5 @@
 import { DIRECTIONS } from '@gyd/domain/flights/flight';
-import { expectedTime, isFinished } from '@gyd/domain/flights/progress';
+import { expectedTime, outcomeOf } from '@gyd/domain/flights/phase';
 import { type Clock, HOUR, MINUTE, SECOND, toIso, toMs } from '@gyd/domain/time';
 import { download, HttpError } from '../../core/download';
 import { LIMITS } from '../../core/limits';
@@ -61,7 +61,8 @@ export function officialSource(site: string, clock: Clock): Required<Source> {
   }
 
   function nextPage(now: number): FlightPage | undefined {
-    const isNear = ({ row }: FlightPage) => !isFinished(row) && Math.abs(toMs(expectedTime(row)) - now) <= LOOK_AHEAD;
+    const isNear = ({ row }: FlightPage) =>
+      outcomeOf(row) === 'pending' && Math.abs(toMs(expectedTime(row)) - now) <= LOOK_AHEAD;
     return [...pages.values()]
       .filter((page) => page.dueAt <= now && isNear(page))
       .sort((a, b) => a.dueAt - b.dueAt || toMs(a.row.scheduled) - toMs(b.row.scheduled))[0];

@@ -1,12 +1,14 @@
 import { QUERY_LENGTH_LIMIT } from '@gyd/domain/board/search';
 import { DIRECTIONS } from '@gyd/domain/flights/flight';
-import { inBakuTime, momentText } from '@gyd/domain/i18n/phrases';
-import { bakuClock, DAYS, MINUTE, toMs } from '@gyd/domain/time';
+import { inBakuTime } from '@gyd/domain/i18n/phrases';
+import { bakuClock, DAYS } from '@gyd/domain/time';
 import { memo, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useUpdatedText } from '../../hooks/useUpdatedText';
 import { useWords } from '../../hooks/useWords';
 import { useBoardChoice } from '../../stores/boardChoice';
 import { useMinute } from '../../stores/clock';
+import type { DataState } from '../../stores/dataState';
 import { radius, size, space, typeScale } from '../../theme/scales';
 import { usePalette } from '../../theme/usePalette';
 import { ScreenTitle } from '../navigation/Screen';
@@ -52,22 +54,18 @@ function SearchField() {
 }
 
 interface Props {
-  fetchedAt: string | undefined;
+  dataState: DataState;
   isRefreshing: boolean;
   onRefresh: () => void;
 }
 
-export const BoardControls = memo(function BoardControls({ fetchedAt, isRefreshing, onRefresh }: Props) {
+export const BoardControls = memo(function BoardControls({ dataState, isRefreshing, onRefresh }: Props) {
   const words = useWords();
   const { t } = words;
   const now = useMinute();
   const day = useBoardChoice((choice) => choice.day);
   const direction = useBoardChoice((choice) => choice.direction);
-  const updated =
-    fetchedAt &&
-    (Math.abs(now - toMs(fetchedAt)) <= MINUTE
-      ? t('freshness.justNow')
-      : t('freshness.updated', { time: momentText(words, fetchedAt, now) }));
+  const updated = useUpdatedText(dataState);
   return (
     <View style={styles.controls}>
       <ScreenTitle

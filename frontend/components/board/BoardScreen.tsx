@@ -25,7 +25,7 @@ export function BoardScreen() {
   useBoardLink();
   const words = useWords();
   const state = useBoard();
-  const { key, board, failure, view, chosen, followedIds, refresh } = state;
+  const { key, board, dataState, view, chosen, followedIds, refresh } = state;
   const [earlierOpenOn, setEarlierOpenOn] = useState<string | null>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const showsEarlier = earlierOpenOn === key;
@@ -65,9 +65,7 @@ export function BoardScreen() {
   }
 
   const top = {
-    controls: (
-      <BoardControls fetchedAt={board?.freshness.fetchedAt} isRefreshing={isRefreshing} onRefresh={refreshByHand} />
-    ),
+    controls: <BoardControls dataState={dataState} isRefreshing={isRefreshing} onRefresh={refreshByHand} />,
     chips: (
       <View onLayout={({ nativeEvent }) => noteChipsHeight(nativeEvent.layout.height)}>
         <TerminalChips view={view} chosen={chosen} hasCounts={board !== undefined} />
@@ -77,7 +75,7 @@ export function BoardScreen() {
 
   return (
     <Screen>
-      <FreshnessBanner received={board} failure={failure} />
+      <FreshnessBanner state={dataState} />
       <BoardTop value={top}>
         <FlashList
           ref={list}

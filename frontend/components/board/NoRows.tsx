@@ -2,16 +2,16 @@ import { buildingName } from '@gyd/domain/i18n/phrases';
 import type { BoardState } from '../../hooks/useBoard';
 import { useWords } from '../../hooks/useWords';
 import { chooseTerminal } from '../../stores/settings';
-import { NothingYet } from '../flight/FreshnessBanner';
+import { NothingYet } from '../flight/NothingYet';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { stripFor } from './noteStrips';
 
 /** An empty list always says why, and offers the way to whatever it hides. */
-export function NoRows({ state: { board, failure, view, chosen, refresh } }: { state: BoardState }) {
+export function NoRows({ state: { board, dataState, view, chosen, refresh } }: { state: BoardState }) {
   const words = useWords();
   const { t } = words;
-  if (!board) return <NothingYet failure={failure} retry={refresh} />;
+  if (!board) return <NothingYet state={dataState} retry={refresh} />;
 
   const leads = view.notes.filter((note) => note.kind === 'elsewhere' || note.kind === 'offer');
   const elsewhere = leads.filter(({ kind }) => kind === 'elsewhere').map((note) => stripFor(note, words, chosen).text);

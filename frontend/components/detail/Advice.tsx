@@ -1,5 +1,6 @@
 import type { Flight } from '@gyd/domain/flights/flight';
-import { beAtAirportBy, expectedTime, hasOperated, isCalledOff, remainingKm } from '@gyd/domain/flights/progress';
+import { beAtAirportBy, remainingKm } from '@gyd/domain/flights/advice';
+import { expectedTime, outcomeOf } from '@gyd/domain/flights/phase';
 import { buildingName, distanceText, inBakuTime, statusText } from '@gyd/domain/i18n/phrases';
 import type { Translator } from '@gyd/domain/i18n/translator';
 import { shiftedClock } from '@gyd/domain/time';
@@ -21,10 +22,10 @@ function forDeparture(words: Translator, flight: Flight, leadMinutes: number): s
 
 function forArrival(words: Translator, flight: Flight, now: number): string[] {
   const { t } = words;
-  if (isCalledOff(flight)) return [];
+  if (outcomeOf(flight) === 'calledOff') return [];
   const where =
     flight.terminal === null ? t('terminal.none') : t('detail.meetAt', { name: buildingName(words, flight) });
-  if (hasOperated(flight)) {
+  if (outcomeOf(flight) === 'operated') {
     return [
       flight.actual
         ? t('detail.landed', { time: shiftedClock(flight.actual, flight.scheduled) })

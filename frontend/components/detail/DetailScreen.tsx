@@ -1,3 +1,4 @@
+import type { Flight, HistoryEntry } from '@gyd/domain/flights/flight';
 import { momentText, shareText } from '@gyd/domain/i18n/phrases';
 import type { Translator } from '@gyd/domain/i18n/translator';
 import { useDeferredValue } from 'react';
@@ -6,7 +7,6 @@ import { useFlight } from '../../hooks/useFlight';
 import { useWords } from '../../hooks/useWords';
 import { share } from '../../services/platform/share';
 import { useMinute } from '../../stores/clock';
-import type { Watched } from '../../stores/flights';
 import { showToast } from '../../stores/toasts';
 import { space } from '../../theme/scales';
 import { BoardingPass } from '../flight/BoardingPass';
@@ -24,12 +24,20 @@ import { NoFlight } from './NoFlight';
 import { Timeline } from './Timeline';
 import { WeatherTiles } from './WeatherTiles';
 
-async function shareFlight(words: Translator, { flight, freshness }: Watched) {
-  const outcome = await share(shareText(words, flight, freshness.fetchedAt));
+async function shareFlight(words: Translator, flight: Flight, fetchedAt: string) {
+  const outcome = await share(shareText(words, flight, fetchedAt));
   if (outcome !== 'done') showToast({ text: words.t(outcome === 'copied' ? 'detail.copied' : 'detail.shareFailed') });
 }
 
-function Details({ watched: { flight, history }, hasFailed }: { watched: Watched; hasFailed: boolean }) {
+function Details({
+  flight,
+  history,
+  hasFailed,
+}: {
+  flight: Flight;
+  history: HistoryEntry[] | null;
+  hasFailed: boolean;
+}) {
   const words = useWords();
   const now = useMinute();
   // What lies below the fold waits a frame, so that the pass shows at once.
@@ -65,23 +73,24 @@ function Details({ watched: { flight, history }, hasFailed }: { watched: Watched
 
 export function DetailScreen() {
   const words = useWords();
-  const { watched, failure, refresh } = useFlight();
+  const { flight, history, dataState, refresh } = useFlight();
+  const { fetchedAt, failure } = dataState;
   return (
     <Screen>
-      <BackHeader title={watched?.flight.airlineName ?? words.t('detail.title')} onBack={() => goBack()}>
-        {watched && (
+      <BackHeader title={flight?.airlineName ?? words.t('detail.title')} onBack={() => goBack()}>
+        {flight && fetchedAt && (
           <RoundButton
             icon="share-outline"
             label={words.t('detail.share')}
-            onPress={() => void shareFlight(words, watched)}
+            onPress={() => void shareFlight(words, flight, fetchedAt)}
           />
         )}
       </BackHeader>
-      <FreshnessBanner received={watched} failure={failure} />
-      {watched ? (
-        <Details key={watched.flight.id} watched={watched} hasFailed={failure !== undefined} />
+      <FreshnessBanner state={dataState} />
+      {flight ? (
+        <Details key={flight.id} flight={flight} history={history} hasFailed={failure !== undefined} />
       ) : (
-        <NoFlight failure={failure} retry={refresh} />
+        <NoFlight state={dataState} retry={refresh} />
       )}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { Flight } from '@gyd/domain/flights/flight';
-import { isFinished, shownTime } from '@gyd/domain/flights/progress';
+import { outcomeOf, phaseOf, shownTime } from '@gyd/domain/flights/phase';
 import { durationText, statusText } from '@gyd/domain/i18n/phrases';
 import { toMs } from '@gyd/domain/time';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +19,7 @@ export function FollowBar({ flight }: { flight: Flight }) {
   const { t } = words;
   const isFollowed = useIsFollowed(flight.id);
   const left = toMs(shownTime(flight)) - useMinute();
-  const countsDown = left > 0 && !isFinished(flight) && !flight.unconfirmedSince;
+  const countsDown = left > 0 && outcomeOf(flight) === 'pending' && phaseOf(flight) !== 'unconfirmed';
   return (
     <View
       style={[

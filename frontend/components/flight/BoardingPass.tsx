@@ -1,4 +1,5 @@
 import type { Flight } from '@gyd/domain/flights/flight';
+import { phaseOf } from '@gyd/domain/flights/phase';
 import { buildingTag, dateText, inBakuTime, NO_VALUE, wasMark } from '@gyd/domain/i18n/phrases';
 import { HOME } from '@gyd/domain/reference/places';
 import type { ReactNode } from 'react';
@@ -9,7 +10,7 @@ import { dark } from '../../theme/palettes';
 import { radius, space } from '../../theme/scales';
 import { troubleTone } from '../../theme/statusLooks';
 import { PaletteContext, usePalette } from '../../theme/usePalette';
-import { Gradient } from '../ui/Card';
+import { Gradient } from '../ui/Gradient';
 import { Icon } from '../ui/Icon';
 import { Capitals } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -87,7 +88,7 @@ function Stub({ flight }: { flight: Flight }) {
   const was = wasMark(words, flight);
   const gate = flight.gate ?? NO_VALUE;
   // The sign is the loudest thing on the pass, so it is lit only for a gate that someone should go to.
-  const isLit = flight.gate !== null && flight.status !== 'cancelled' && !flight.unconfirmedSince;
+  const isLit = flight.gate !== null && !['cancelled', 'unconfirmed'].includes(phaseOf(flight));
   return (
     <View style={[styles.part, styles.stub]}>
       <View testID="gate-sign" style={[styles.sign, { backgroundColor: isLit ? dark.text : dark.raised }]}>

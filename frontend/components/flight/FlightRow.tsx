@@ -1,5 +1,5 @@
 import type { Flight } from '@gyd/domain/flights/flight';
-import { shownTime } from '@gyd/domain/flights/progress';
+import { shownTime } from '@gyd/domain/flights/phase';
 import {
   buildingName,
   buildingTag,

@@ -1,5 +1,5 @@
 import type { Flight } from '@gyd/domain/flights/flight';
-import { shownTime } from '@gyd/domain/flights/progress';
+import { phaseOf, plannedTime, shownTime } from '@gyd/domain/flights/phase';
 import { bakuClock, dayShift, shiftedClock } from '@gyd/domain/time';
 import { StyleSheet } from 'react-native';
 import type { TypeRole } from '../../theme/scales';
@@ -7,22 +7,22 @@ import { troubleTone } from '../../theme/statusLooks';
 import { Text } from '../ui/Text';
 
 export const hasNewTime = (flight: Flight) =>
-  shiftedClock(shownTime(flight), flight.scheduled) !== bakuClock(flight.scheduled);
+  shiftedClock(shownTime(flight), flight.scheduled) !== shiftedClock(plannedTime(flight), flight.scheduled);
 
-/** The time that counts, then the scheduled one struck through if it differs. The parent lays the two out. */
+/** The time that counts, then the first scheduled one struck through if it differs. The parent lays the two out. */
 export function FlightTime({ flight, type }: { flight: Flight; type: TypeRole }) {
   const time = shownTime(flight);
   const shift = dayShift(time, flight.scheduled);
   const color = troubleTone(flight) ?? 'text';
   return (
     <>
-      <Text type={type} color={color} tabular testID="time" style={flight.status === 'cancelled' && styles.struck}>
+      <Text type={type} color={color} tabular testID="time" style={phaseOf(flight) === 'cancelled' && styles.struck}>
         {bakuClock(time)}
         {shift ? <Text type="tag" color={color}>{` ${shift}`}</Text> : null}
       </Text>
       {hasNewTime(flight) && (
         <Text type="secondary" color="faint" tabular testID="old-time" style={styles.struck}>
-          {bakuClock(flight.scheduled)}
+          {shiftedClock(plannedTime(flight), flight.scheduled)}
         </Text>
       )}
     </>

@@ -1,5 +1,5 @@
 import type { Flight } from '@gyd/domain/flights/flight';
-import { shownStatus } from '@gyd/domain/flights/progress';
+import { phaseOf } from '@gyd/domain/flights/phase';
 import { statusText } from '@gyd/domain/i18n/phrases';
 import type { Translator } from '@gyd/domain/i18n/translator';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +11,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 export function StatusPill({ flight, words }: { flight: Flight; words: Translator }) {
-  const { tone, icon } = STATUS_LOOKS[shownStatus(flight)];
+  const { tone, icon } = STATUS_LOOKS[phaseOf(flight)];
   return (
     <View style={[styles.pill, tinted(usePalette(), tone)]}>
       <Icon name={icon} size={13} color={tone} />

@@ -1,19 +1,15 @@
-import * as Linking from 'expo-linking';
-import { Platform } from 'react-native';
 import { useWords } from '../../hooks/useWords';
-import { askForAlerts } from '../../services/flows/following';
-import { useConnection } from '../../stores/connection';
+import { askForAlerts } from '../../services/flows/registration';
+import { openSystemSettings } from '../../services/platform/systemSettings';
+import { useAlertStatus } from '../../stores/alertStatus';
 import { useFollows } from '../../stores/follows';
 import { Strip } from '../ui/Strip';
-
-/** Null in a browser, whose settings a page cannot open. */
-export const openSystemSettings = Platform.OS === 'web' ? null : () => void Linking.openSettings();
 
 /** Says so when followed flights will not alert. */
 export function FollowNotice() {
   const { t } = useWords();
-  const permission = useConnection((connection) => connection.permission);
-  const hasFailed = useConnection(({ registrationFailed }) => registrationFailed);
+  const permission = useAlertStatus((status) => status.permission);
+  const hasFailed = useAlertStatus(({ registrationFailed }) => registrationFailed);
   const isQueued = useFollows(({ follows }) => follows.some(({ serverRegistered }) => !serverRegistered));
   if (permission && permission !== 'granted') {
     const run = permission === 'undetermined' ? () => void askForAlerts() : openSystemSettings;

@@ -1,14 +1,13 @@
 import { FOLLOW_LIMIT } from '@gyd/domain/api/routes';
 import type { Flight } from '@gyd/domain/flights/flight';
 import { parseFlightId } from '@gyd/domain/flights/id';
-import { byNextRelevant, isOver, remainingKm } from '@gyd/domain/flights/progress';
+import { remainingKm } from '@gyd/domain/flights/advice';
+import { byNextRelevant, isOver } from '@gyd/domain/flights/relevance';
 import { dateText, distanceText } from '@gyd/domain/i18n/phrases';
-import { bakuDate, toMs } from '@gyd/domain/time';
+import { bakuDate } from '@gyd/domain/time';
+import { useFollowed } from '../../hooks/useFollowed';
 import { useWords } from '../../hooks/useWords';
 import { useMinute } from '../../stores/clock';
-import { useConnection } from '../../stores/connection';
-import { useFlights } from '../../stores/flights';
-import { useFollows } from '../../stores/follows';
 import { BoardingPass } from '../flight/BoardingPass';
 import { FlightRow } from '../flight/FlightRow';
 import { FreshnessBanner } from '../flight/FreshnessBanner';
@@ -21,7 +20,7 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { FollowNotice } from './FollowNotice';
-import { Unfollowable } from './Unfollowable';
+import { SwipeToUnfollow } from './SwipeToUnfollow';
 
 function Rows({ title, flights, now }: { title: string; flights: Flight[]; now: number }) {
   const words = useWords();
@@ -35,9 +34,9 @@ function Rows({ title, flights, now }: { title: string; flights: Flight[]; now: 
           distance: km === null ? null : words.t('flight.toGo', { distance: distanceText(words, km) }),
         };
         return (
-          <Unfollowable key={flight.id} id={flight.id} isRow>
+          <SwipeToUnfollow key={flight.id} id={flight.id} isRow>
             {(open) => <FlightRow flight={flight} words={words} context={context} onOpen={open} />}
-          </Unfollowable>
+          </SwipeToUnfollow>
         );
       })}
     </Section>
@@ -47,22 +46,19 @@ function Rows({ title, flights, now }: { title: string; flights: Flight[]; now: 
 export function FollowsScreen() {
   const { t } = useWords();
   const now = useMinute();
-  const ids = useFollows(({ follows }) => follows).map(({ flightId }) => flightId);
-  const watched = useFlights((state) => state.watched);
-  const failure = useConnection(({ failures }) => ids.map((id) => watched[id] && failures[id]).find(Boolean));
-  const known = ids.flatMap((id) => watched[id] ?? []);
-  const oldest = [...known].sort((a, b) => toMs(a.freshness.fetchedAt) - toMs(b.freshness.fetchedAt))[0];
-  const [next, ...rest] = known.map(({ flight }) => flight).sort(byNextRelevant(now));
+  const { flights, unknownIds, dataState } = useFollowed();
+  const count = flights.length + unknownIds.length;
+  const [next, ...rest] = [...flights].sort(byNextRelevant(now));
 
   return (
     <Screen>
-      <FreshnessBanner received={oldest} failure={failure} />
+      <FreshnessBanner state={dataState} />
       <TabScroll>
         <ScreenTitle
           title={t('tabs.follows')}
-          subline={t('follows.subline', { followed: ids.length, limit: FOLLOW_LIMIT })}
+          subline={t('follows.subline', { followed: count, limit: FOLLOW_LIMIT })}
         />
-        {ids.length > 0 ? (
+        {count > 0 ? (
           <FollowNotice />
         ) : (
           <Card>
@@ -72,30 +68,28 @@ export function FollowsScreen() {
           </Card>
         )}
         {next && (
-          <Unfollowable key={next.id} id={next.id}>
+          <SwipeToUnfollow key={next.id} id={next.id}>
             {(open) => (
               <Touchable onPress={open}>
                 <BoardingPass flight={next} />
               </Touchable>
             )}
-          </Unfollowable>
+          </SwipeToUnfollow>
         )}
         <Rows title={t('follows.later')} flights={rest.filter((flight) => !isOver(flight, now))} now={now} />
         <Rows title={t('follows.earlier')} flights={rest.filter((flight) => isOver(flight, now))} now={now} />
-        {ids
-          .filter((id) => !watched[id])
-          .map((id) => (
-            <Unfollowable key={id} id={id}>
-              {() => (
-                <Card>
-                  <Text type="row">{parseFlightId(id)?.number}</Text>
-                  <Text type="secondary" color="soft">
-                    {t('follows.noData')}
-                  </Text>
-                </Card>
-              )}
-            </Unfollowable>
-          ))}
+        {unknownIds.map((id) => (
+          <SwipeToUnfollow key={id} id={id}>
+            {() => (
+              <Card>
+                <Text type="row">{parseFlightId(id)?.number}</Text>
+                <Text type="secondary" color="soft">
+                  {t('follows.noData')}
+                </Text>
+              </Card>
+            )}
+          </SwipeToUnfollow>
+        ))}
       </TabScroll>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { flightPath } from '@gyd/domain/flights/id';
-import { remainingKm, trustedPosition } from '@gyd/domain/flights/progress';
+import { remainingKm, trustedPosition } from '@gyd/domain/flights/advice';
 import { distanceText, flightTitle, inBakuTime } from '@gyd/domain/i18n/phrases';
 import { bakuClock } from '@gyd/domain/time';
 import { StyleSheet, View } from 'react-native';
@@ -20,8 +20,7 @@ export function MapScreen() {
   const { t } = words;
   const now = useMinute();
   const { bottom } = useSafeAreaInsets();
-  const { watched, failure, refresh } = useFlight();
-  const flight = watched?.flight;
+  const { flight, dataState, refresh } = useFlight();
   const position = flight && trustedPosition(flight, now);
   const km = flight ? remainingKm(flight, now) : null;
   return (
@@ -30,7 +29,7 @@ export function MapScreen() {
         title={flight ? flightTitle(words, flight) : t('map.title')}
         onBack={() => goBack(flight && flightPath(flight.id))}
       />
-      <FreshnessBanner received={watched} failure={failure} />
+      <FreshnessBanner state={dataState} />
       {flight ? (
         <View style={[styles.content, { paddingBottom: Math.max(bottom, space.gutter) }]}>
           <RouteMap flight={flight} style={styles.map} />
@@ -42,7 +41,7 @@ export function MapScreen() {
           )}
         </View>
       ) : (
-        <NoFlight failure={failure} retry={refresh} />
+        <NoFlight state={dataState} retry={refresh} />
       )}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { Flight } from '@gyd/domain/flights/flight';
-import { trustedPosition } from '@gyd/domain/flights/progress';
+import { trustedPosition } from '@gyd/domain/flights/advice';
 import { HOME, type Place, placeByCode } from '@gyd/domain/reference/places';
 import { useEffect, useMemo, useState } from 'react';
 import { type LayoutRectangle, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../hooks/useWords';
 import { radius, size, space } from '../../theme/scales';
 import { usePalette } from '../../theme/usePalette';
-import { Gradient } from '../ui/Card';
+import { Gradient } from '../ui/Gradient';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 

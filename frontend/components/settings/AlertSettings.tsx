@@ -1,11 +1,11 @@
 import { SWITCHED_KINDS, type SwitchedKind } from '@gyd/domain/alerts/alert';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
-import { useConnection } from '../../stores/connection';
+import { openSystemSettings } from '../../services/platform/systemSettings';
+import { useAlertStatus } from '../../stores/alertStatus';
 import { useSettings } from '../../stores/settings';
 import { radius } from '../../theme/scales';
 import { usePalette } from '../../theme/usePalette';
-import { openSystemSettings } from '../follows/FollowNotice';
 import { Icon, type IconName } from '../ui/Icon';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -48,7 +48,7 @@ function AlertSwitch({ kind }: { kind: SwitchedKind }) {
 
 export function AlertSettings() {
   const { t } = useWords();
-  const permission = useConnection((connection) => connection.permission) ?? 'undetermined';
+  const permission = useAlertStatus((status) => status.permission) ?? 'undetermined';
   const status = !openSystemSettings && permission === 'granted' ? t('settings.inPage') : t(`settings.${permission}`);
   return (
     <Section title={t('settings.alerts')}>

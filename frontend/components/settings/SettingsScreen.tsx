@@ -1,4 +1,4 @@
-import { LEAD_MINUTES } from '@gyd/domain/flights/progress';
+import { LEAD_MINUTES } from '@gyd/domain/flights/advice';
 import { LANGUAGE_NAMES } from '@gyd/domain/i18n/translation';
 import { LANGUAGES } from '@gyd/domain/language';
 import { useWords } from '../../hooks/useWords';
@@ -76,11 +76,7 @@ export function SettingsScreen() {
               title={t('settings.source')}
               subline={t(isDemo ? 'settings.sourceDemo' : 'settings.sourceReal')}
             />
-            <SettingRow
-              icon="shield-checkmark-outline"
-              title={t('privacy.title')}
-              subline={t('privacy.summary')}
-            />
+            <SettingRow icon="shield-checkmark-outline" title={t('privacy.title')} subline={t('privacy.summary')} />
             <SettingRow
               icon="information-circle-outline"
               title={t('settings.independent')}

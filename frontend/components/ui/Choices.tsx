@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../theme/scales';
 import { usePalette } from '../../theme/usePalette';
-import { Gradient } from './Card';
+import { Gradient } from './Gradient';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -42,7 +42,7 @@ test('a token request that never returns leaves the follow saved and queued', as
   expect(registered()).toEqual([false]);
   await vi.advanceTimersByTimeAsync(10_000);
   await following;
-  expect([registered(), app.useConnection.getState().registrationFailed]).toEqual([[false], true]);
+  expect([registered(), app.useAlertStatus.getState().registrationFailed]).toEqual([[false], true]);
 });
 
 test('follow, unfollow, follow offline ends with the last state', async () => {

@@ -1,24 +1,18 @@
 import { FOLLOW_LIMIT } from '@gyd/domain/api/routes';
 import { parseFlightId } from '@gyd/domain/flights/id';
-import { followEndsAt } from '@gyd/domain/flights/progress';
+import { followEndsAt } from '@gyd/domain/flights/relevance';
 import { bakuDate, bakuMidnight, DAY, toIso } from '@gyd/domain/time';
 import { boardKey, boardsAround, keep, useFlights, watchFlight } from '../../stores/flights';
 import { followedIds, removeFollows, useFollows } from '../../stores/follows';
 import { currentWords } from '../../stores/settings';
 import { showToast } from '../../stores/toasts';
-import { services } from '../services';
-import { syncRegistration } from './registration';
+import { askForAlerts } from './registration';
 
 /** With no record of the flight, the end of its day stands in for its time. */
 function hasEnded(id: string, now: number): boolean {
   const flight = useFlights.getState().watched[id]?.flight;
   const date = parseFlightId(id)?.date;
   return (flight ? followEndsAt(flight) : date ? bakuMidnight(date) + 2 * DAY : 0) <= now;
-}
-
-export async function askForAlerts(): Promise<void> {
-  await services.push.requestPermission().catch(() => {});
-  await syncRegistration();
 }
 
 /** Saves the follow first, so that nothing about permission or the network can lose it. */

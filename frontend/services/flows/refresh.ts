@@ -1,5 +1,5 @@
 import type { Direction } from '@gyd/domain/flights/flight';
-import { isStillToCome } from '@gyd/domain/flights/progress';
+import { isStillToCome } from '@gyd/domain/flights/relevance';
 import { addDays, type BakuDate, bakuDate, MINUTE, SECOND } from '@gyd/domain/time';
 import { tick } from '../../stores/clock';
 import { noteOutcome, useConnection } from '../../stores/connection';

@@ -1,11 +1,13 @@
 import type { Registration } from '@gyd/domain/api/routes';
 import { oneAtATime } from '@gyd/domain/oneAtATime';
+import { useAlertStatus } from '../../stores/alertStatus';
 import { useConnection } from '../../stores/connection';
 import { useFlights } from '../../stores/flights';
 import { followedIds, markFollows, useFollows } from '../../stores/follows';
-import { currentWords } from '../../stores/settings';
+import { currentWords, useSettings } from '../../stores/settings';
 import { REQUEST_TIMEOUT, type Result } from '../api/transport';
 import { services } from '../services';
+import { keepFresh } from './schedule';
 
 /** What the server last acknowledged. It is not stored, so every launch registers afresh. */
 let acknowledged: string | null = null;
@@ -56,7 +58,7 @@ async function unregister(token: string): Promise<boolean> {
 
 async function bringServerInLine(): Promise<boolean> {
   const permission = await services.push.getPermission();
-  useConnection.setState({ permission });
+  useAlertStatus.setState({ permission });
   let token: string | null = null;
   if (permission === 'granted' && followedIds().length > 0) {
     token = await tokenInTime();
@@ -75,6 +77,32 @@ async function bringServerInLine(): Promise<boolean> {
 /** Makes the server hold exactly what this device follows, or nothing. With nothing to change it sends nothing. */
 export const syncRegistration = oneAtATime(async () => {
   const isInLine = await bringServerInLine().catch(() => false);
-  useConnection.setState({ registrationFailed: !isInLine });
+  useAlertStatus.setState({ registrationFailed: !isInLine });
   return isInLine;
 });
+
+export async function askForAlerts(): Promise<void> {
+  await services.push.requestPermission().catch(() => {});
+  await syncRegistration();
+}
+
+/** Keeps the registration in line, starting over at once whenever what it should hold changes. */
+export function keepRegistered(): () => void {
+  const wanted = () => JSON.stringify([followedIds(), currentWords().language, useFlights.getState().demo]);
+  let [last, stop] = [wanted(), keepFresh(syncRegistration)];
+  function restart() {
+    stop();
+    [last, stop] = [wanted(), keepFresh(syncRegistration)];
+  }
+  const stops = [
+    ...[useFollows, useSettings, useFlights].map((store) => store.subscribe(() => wanted() !== last && restart())),
+    services.push.onTokenChange(restart),
+    // A request that works again is as good a sign of a connection as any.
+    useConnection.subscribe(({ failures }, before) => {
+      const { registrationFailed } = useAlertStatus.getState();
+      if (registrationFailed && Object.keys(before.failures).some((key) => before.failures[key] && !failures[key]))
+        restart();
+    }),
+  ];
+  return () => [stop, ...stops].forEach((it) => it());
+}

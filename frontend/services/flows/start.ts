@@ -1,16 +1,15 @@
 import { i18n } from '@gyd/domain/i18n/translator';
 import { create } from 'zustand';
 import { runClock, tick } from '../../stores/clock';
-import { useConnection } from '../../stores/connection';
 import { useFlights } from '../../stores/flights';
-import { followedIds, useFollows } from '../../stores/follows';
+import { useFollows } from '../../stores/follows';
 import { currentWords, useSettings } from '../../stores/settings';
 import { services, type Services } from '../services';
 import { restoreAndKeepStores } from '../storage/persist';
 import { receiveAlert } from './alerts';
 import { dropExpired } from './following';
 import { refreshFollowed } from './refresh';
-import { syncRegistration } from './registration';
+import { keepRegistered } from './registration';
 import { keepFresh } from './schedule';
 import { syncWidgets } from './widgets';
 
@@ -33,26 +32,6 @@ export async function startApp(adapters: Services): Promise<void> {
   applySettings();
   useSettings.subscribe(applySettings);
   useIsRestored.setState(true);
-}
-
-/** Keeps the registration in line, starting over at once whenever what it should hold changes. */
-function keepRegistered(): () => void {
-  const wanted = () => JSON.stringify([followedIds(), currentWords().language, useFlights.getState().demo]);
-  let [last, stop] = [wanted(), keepFresh(syncRegistration)];
-  function restart() {
-    stop();
-    [last, stop] = [wanted(), keepFresh(syncRegistration)];
-  }
-  const stops = [
-    ...[useFollows, useSettings, useFlights].map((store) => store.subscribe(() => wanted() !== last && restart())),
-    services.push.onTokenChange(restart),
-    // A request that works again is as good a sign of a connection as any.
-    useConnection.subscribe(({ failures, registrationFailed }, before) => {
-      if (registrationFailed && Object.keys(before.failures).some((key) => before.failures[key] && !failures[key]))
-        restart();
-    }),
-  ];
-  return () => [stop, ...stops].forEach((it) => it());
 }
 
 /** The work that goes on while the app has a screen. Gives the function that ends it. */

@@ -1,18 +1,12 @@
 import { oneAtATime } from '@gyd/domain/oneAtATime';
-import { useFlights } from '../../stores/flights';
+import { currentTime } from '../../stores/clock';
+import { heldFlights } from '../../stores/flights';
 import { followedIds, markFollows, useFollows } from '../../stores/follows';
 import { currentWords } from '../../stores/settings';
 import { type Glance, glanceOf } from '../../widgets/glance';
 import { services } from '../services';
 
-export function currentGlance(): Glance {
-  const { watched } = useFlights.getState();
-  return glanceOf(
-    followedIds().flatMap((id) => watched[id] ?? []),
-    currentWords(),
-    Date.now(),
-  );
-}
+export const currentGlance = (): Glance => glanceOf(heldFlights(followedIds()), currentWords(), currentTime());
 
 export const syncWidgets = oneAtATime(async () => {
   if (!services.widgets) return;

@@ -1,7 +1,7 @@
 import { SWITCHED_KINDS } from '@gyd/domain/alerts/alert';
 import { freshnessSchema } from '@gyd/domain/api/freshness';
 import { flightSchema, historyEntrySchema, timeSchema } from '@gyd/domain/flights/flight';
-import { LEAD_MINUTES } from '@gyd/domain/flights/progress';
+import { LEAD_MINUTES } from '@gyd/domain/flights/advice';
 import { LANGUAGES } from '@gyd/domain/language';
 import type { StoreApi } from 'zustand';
 import * as z from 'zod/mini';

@@ -22,7 +22,7 @@ interface Props {
 }
 
 /** A followed flight that a swipe to the left unfollows, with a button that does the same. */
-export function Unfollowable({ id, isRow, children }: Props) {
+export function SwipeToUnfollow({ id, isRow, children }: Props) {
   const { t } = useWords();
   const { page } = usePalette();
   const [shift] = useState(() => new Animated.Value(0));

@@ -1,0 +1,32 @@
+import { greatCircleKm } from '../reference/distance';
+import { HOME } from '../reference/places';
+import { MINUTE, toMs } from '../time';
+import type { Flight } from './flight';
+import { expectedTime, outcomeOf, phaseOf } from './phase';
+
+const POSITION_TRUSTED_FOR = 10 * MINUTE;
+
+export const LEAD_MINUTES = { least: 60, most: 240, step: 15, initial: 120 } as const;
+
+export function beAtAirportBy(flight: Flight, leadMinutes: number): number | null {
+  if (flight.direction !== 'dep' || outcomeOf(flight) !== 'pending' || phaseOf(flight) === 'unconfirmed') return null;
+  return toMs(expectedTime(flight)) - leadMinutes * MINUTE;
+}
+
+/** The building to mark with "was", for as long as someone might still walk to it. */
+export const formerBuilding = (flight: Flight): Flight['movedFrom'] =>
+  flight.terminal !== null && (outcomeOf(flight) === 'pending' || phaseOf(flight) === 'landed')
+    ? flight.movedFrom
+    : null;
+
+/** Where the aircraft is, if it is flying its route and the report is recent. */
+export function trustedPosition(flight: Flight, now: number): Flight['position'] {
+  const { position } = flight;
+  if (!position || (outcomeOf(flight) !== 'pending' && phaseOf(flight) !== 'departed')) return null;
+  return Math.abs(now - toMs(position.updatedAt)) <= POSITION_TRUSTED_FOR ? position : null;
+}
+
+export function remainingKm(flight: Flight, now: number): number | null {
+  const position = flight.direction === 'arr' ? trustedPosition(flight, now) : null;
+  return position && Math.round(greatCircleKm(position, HOME));
+}

@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+import type { Permission } from '../services/push/pushService';
+
+interface AlertStatus {
+  /** Null until the system has told. */
+  permission: Permission | null;
+  /** The last try at registering for alerts failed. */
+  registrationFailed: boolean;
+}
+
+/** Whether alerts can reach this device. */
+export const useAlertStatus = create<AlertStatus>(() => ({ permission: null, registrationFailed: false }));
