@@ -20,6 +20,8 @@ test.each([
   '1-й терминал',
   'Terminal I',
   '1 saylı terminal',
+  '1.0',
+  'T1 Pier B',
 ])('"%s" is T1', (text) => expect(foldTerminal(text)).toEqual({ terminal: 'T1', terminalHall: null }));
 
 test.each([
@@ -39,7 +41,7 @@ test.each([
     ],
   ],
   ['North', ['T2 North', 'T2-NORTH', 'Т2 Север', 'Северный терминал 2', 'T2 Şimal', 'T2 ŞİMAL', 'T2 shimal', '2N']],
-  [null, ['Terminal 2', '2', 'т 2']],
+  [null, ['Terminal 2', '2', 'т 2', '2,00', 'T2 Satellite']],
 ])('hall %s of T2', (terminalHall, spellings) => {
   for (const text of spellings) expect(foldTerminal(text), text).toEqual({ terminal: 'T2', terminalHall });
 });
@@ -53,6 +55,8 @@ test('other terminals keep a name of their own, numbers in order and names last'
   const names = ['VIP', 'T10', 'Terminal A', 't3', '2', 'вип', 'Терминал А', '2E'].map(code);
   expect([...new Set(names)].sort(compareTerminals)).toEqual(['T2', 'T2E', 'T3', 'T10', 'A', 'VIP']);
 });
+
+test('two terminals in one cell are neither of them', () => expect(code('T1 or T2')).toBe('1 OR 2'));
 
 test('a search names a terminal only when it says so', () => {
   expect(buildingInQuery('t2')).toEqual({ terminal: 'T2', terminalHall: null });
@@ -84,6 +88,8 @@ test('folding twice equals folding once', () => {
     'II',
     'ci',
     'tba',
+    '.0',
+    'Satellite',
   );
   const spellings = fc
     .tuple(fc.array(words, { maxLength: 4 }), fc.constantFrom(' ', '', '-'))

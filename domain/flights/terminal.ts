@@ -23,17 +23,25 @@ const TERMINAL_WORD = /^(terminal[ia]?|терминала?|term|терм|t|т)$/
 const FILLER_WORD = /^(hall|wing|zali?|зал|no|nomreli|sayli|st|nd|rd|th|c[iu]|[ыои]?и)$/;
 const OTHER_SPELLINGS = new Map(Object.entries({ i: '1', ii: '2', iii: '3', вип: 'vip' }));
 
-const wordsOf = (text: string): string[] => foldText(text.toUpperCase()).match(/\d+|[^\d ]+/g) ?? [];
+/** A spreadsheet writes terminal 1 as "1.0". */
+const wordsOf = (text: string): string[] =>
+  foldText(text.toUpperCase().replace(/(\d)[.,]0+(?!\d)/g, '$1')).match(/\d+|[^\d ]+/g) ?? [];
 const hallOf = (word: string) => HALLS.find((hall) => HALL_WORDS[hall].test(word));
 
-function readWords(text: string): { name: string[]; hall: Hall | null } {
+/** Words after a terminal's number, such as "Satellite" or "Pier B", name a part of that terminal. */
+const withoutPart = (name: string) => name.replace(/^(\d+(?: \p{L})?) \p{L}{2}\D*$/u, '$1');
+
+function readWords(text: string): { name: string; hall: Hall | null } {
   const words = wordsOf(text).filter((word) => !TERMINAL_WORD.test(word) && !FILLER_WORD.test(word));
   const hall = words.map(hallOf).find(Boolean) ?? null;
-  const name = words
-    .filter((word) => !hallOf(word))
-    .map((word) => OTHER_SPELLINGS.get(word) ?? word.replace(/^0+(?=\d)/, ''));
-  const [, number, letter = ''] = (hall ? null : /^(\d+) ([ns])$/.exec(name.join(' '))) ?? [];
-  return number ? { name: [number], hall: HALL_LETTERS[letter] ?? null } : { name, hall };
+  const name = withoutPart(
+    words
+      .filter((word) => !hallOf(word))
+      .map((word) => OTHER_SPELLINGS.get(word) ?? word.replace(/^0+(?=\d)/, ''))
+      .join(' '),
+  );
+  const [, number, letter = ''] = (hall ? null : /^(\d+) ([ns])$/.exec(name)) ?? [];
+  return number ? { name: number, hall: HALL_LETTERS[letter] ?? null } : { name, hall };
 }
 
 function nameTerminal(name: string): string {
@@ -47,8 +55,8 @@ function nameTerminal(name: string): string {
 export function foldTerminal(text: string | null): Building | null {
   if (text === null || isBlank(text)) return null;
   const { name, hall } = readWords(text);
-  if (isBlank(name.join(' '))) return hall && { terminal: hall.toUpperCase(), terminalHall: null };
-  return { terminal: nameTerminal(name.join(' ')), terminalHall: hall };
+  if (isBlank(name)) return hall && { terminal: hall.toUpperCase(), terminalHall: null };
+  return { terminal: nameTerminal(name), terminalHall: hall };
 }
 
 /** The building that a search such as "t2" or "терминал 2" asks for. A bare "2" is a flight number. */
