@@ -1,12 +1,15 @@
 import { type Freshness, readFreshness } from '@gyd/domain/api/freshness';
 import { type BodyOf, type ParamsOf, type ReplyOf, type RouteName, ROUTES } from '@gyd/domain/api/routes';
 import { SECOND } from '@gyd/domain/time';
+import * as z from 'zod/mini';
 
 export const REQUEST_TIMEOUT = 10 * SECOND;
 
 export type Failure = 'offline' | 'timeout' | 'missing' | 'error';
 export type Result<Value> =
-  { ok: true; value: Value; freshness: Freshness | undefined } | { ok: false; failure: Failure };
+  | { ok: true; value: Value; freshness: Freshness | undefined }
+  /** `code` is the API's own, such as `unknown_flight`. A failure that is not the API's word has none. */
+  | { ok: false; failure: Failure; code?: string };
 
 export type Api = <Name extends RouteName>(
   name: Name,
@@ -19,6 +22,14 @@ function addressOf(path: string, params: Record<string, string>): string {
   const encoded = (name: string) => encodeURIComponent(params[name] ?? '');
   const filled = path.replace(/:(\w+)/g, (_, name: string) => encoded(name));
   return query.length > 0 ? `${filled}?${query.map((name) => `${name}=${encoded(name)}`).join('&')}` : filled;
+}
+
+const refusalSchema = z.object({ error: z.object({ code: z.string() }) });
+
+/** Only the API can say that something does not exist. A proxy's 404, or one for a wrong address, is a fault. */
+function refused(status: number, body: unknown): Result<never> {
+  const { code } = refusalSchema.parse(body).error;
+  return { ok: false, failure: status === 404 && code !== 'not_found' ? 'missing' : 'error', code };
 }
 
 /** The one place where the app touches the network. It never rejects, and trusts no reply that it has not checked. */
@@ -38,7 +49,7 @@ export const createApi =
       });
       // Read even when it is an error, so that the connection is free again.
       const text = await response.text();
-      if (!response.ok) return { ok: false, failure: response.status === 404 ? 'missing' : 'error' };
+      if (!response.ok) return refused(response.status, JSON.parse(text));
       const { headers } = response;
       const value = route.reply.parse(response.status === 204 ? undefined : JSON.parse(text)) as ReplyOf<Name>;
       return { ok: true, value, freshness: readFreshness((header) => headers.get(header), Date.now()) };
