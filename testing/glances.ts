@@ -9,19 +9,22 @@ export const followedFlight = (fields: Record<string, unknown>, fetchedAt = '10:
 
 const WORDS = {
   en: {
-    shared: ['T2 South · Gate 4', 'as of 10:00', 'Demo data'],
+    place: 'T2 South · Gate 4',
+    shared: ['as of 10:00', 'Demo data'],
     delayed: 'Delayed',
     cancelled: 'Cancelled',
     none: 'No followed flight',
   },
   az: {
-    shared: ['T2 Cənub · Çıxış 4', '10:00', 'Demo məlumat'],
+    place: 'T2 Cənub · Çıxış 4',
+    shared: ['10:00', 'Demo məlumat'],
     delayed: 'Gecikir',
     cancelled: 'Ləğv edilib',
     none: 'İzlənilən reys yoxdur',
   },
   ru: {
-    shared: ['T2 Юг · Выход 4', 'данные на 10:00', 'Демо-данные'],
+    place: 'T2 Юг · Выход 4',
+    shared: ['данные на 10:00', 'Демо-данные'],
     delayed: 'Задержан',
     cancelled: 'Отменён',
     none: 'Нет отслеживаемых рейсов',
@@ -29,12 +32,12 @@ const WORDS = {
 };
 
 /** What every widget and activity must say at 10:00, in each language and state. */
-export const GLANCE_CASES = Object.entries(WORDS).flatMap(([language, { shared, delayed, cancelled, none }]) =>
+export const GLANCE_CASES = Object.entries(WORDS).flatMap(([language, { place, shared, delayed, cancelled, none }]) =>
   [
     {
       state: 'delayed',
       followed: [followedFlight({ revised: at('14:40') })],
-      texts: [...shared, '14:40', delayed],
+      texts: [...shared, place, '14:40', delayed],
       color: '#FBBF24',
     },
     {

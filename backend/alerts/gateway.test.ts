@@ -44,8 +44,7 @@ test('each platform gets what expo-notifications reads, and local tokens are sti
       notif_id: '1',
       tokens: [ANDROID],
       platform: 2,
-      priority: 'high',
-      android: { ttl: '18000s' },
+      android: { priority: 'high', ttl: '18000s' },
       data: { body: JSON.stringify(message) },
     },
   ]);

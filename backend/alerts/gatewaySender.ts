@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { request } from '../core/download';
 import { LIMITS } from '../core/limits';
 import { withDeadline } from '../core/loop';
-import { PAYLOADS } from './gatewayPayload';
+import { alertNotification } from './gatewayPayload';
 import type { PushSender, Refusal } from './sender';
 
 const replySchema = z.object({
@@ -50,8 +50,7 @@ export const gatewaySender = (gatewayUrl: string, appId: string, clock: Clock): 
     );
     const notifications = batches.map(({ delivery, platform, tokens }, index) => ({
       notif_id: String(index),
-      tokens,
-      ...PAYLOADS[platform](delivery, appId, clock()),
+      ...alertNotification(platform, tokens, delivery, appId, clock()),
     }));
 
     const { data: reply } = await withDeadline(LIMITS.readTimeout, stopped, async (signal) => {

@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import * as TaskManager from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
-import { PAYLOADS } from '../../backend/alerts/gatewayPayload';
+import { alertNotification } from '../../backend/alerts/gatewayPayload';
 import { at, flight, ms } from '../../testing/flights';
 
 // The whole app as a phone resolves it. Its native modules are stand-ins, so this shows our side of each call.
@@ -65,7 +65,7 @@ const alert = (id, kind) => ({
 
 /** The gateway sender's own payload, as expo-notifications hands it to a background task. */
 function push(message) {
-  const payload = PAYLOADS[Platform.OS]({ message, expiresAt: ms('15:00') }, 'app', ms('10:00'));
+  const payload = alertNotification(Platform.OS, [], { message, expiresAt: ms('15:00') }, 'app', ms('10:00'));
   const data =
     Platform.OS === 'ios'
       ? {
@@ -121,7 +121,7 @@ test('a tapped notification opens its flight cold; Follow asks and registers; pu
 
   AppState.currentState = 'background';
   await push(alert('2', 'gate'));
-  await push(alert('3', 'terminal'));
+  await push(alert('3', 'time'));
   expect(Notifications.scheduleNotificationAsync.mock.calls.map(([{ content }]) => content.body)).toEqual(
     Platform.OS === 'android' ? ['Alert 3'] : [],
   );

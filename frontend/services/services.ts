@@ -1,4 +1,4 @@
-import type { Glance } from '../widgets/glance';
+import type { Glance } from '@gyd/domain/glance/glance';
 import type { Api } from './api/transport';
 import type { PushService } from './push/pushService';
 import type { Unsubscribe } from './signal';

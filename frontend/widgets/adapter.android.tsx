@@ -1,9 +1,10 @@
+import type { Card } from '@gyd/domain/glance/card';
+import type { Glance } from '@gyd/domain/glance/glance';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 import { restored } from '../services/flows/start';
 import { currentGlance } from '../services/flows/widgets';
 import type { Widgets } from '../services/services';
 import { NextFlightWidget } from './android/NextFlightWidget';
-import type { Card, Glance } from './glance';
 
 const draw = ({ timeline: [current] }: Glance) => <NextFlightWidget card={current?.card as Card} />;
 

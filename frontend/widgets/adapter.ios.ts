@@ -1,7 +1,7 @@
+import type { Glance } from '@gyd/domain/glance/glance';
 import { deepEqual } from 'fast-equals';
 import { type Widgets } from '../services/services';
 import { device } from '../services/platform/device';
-import type { Glance } from './glance';
 import { flightActivity } from './ios/FlightActivity';
 import { nextFlightWidget } from './ios/NextFlightWidget';
 

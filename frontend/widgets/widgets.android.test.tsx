@@ -2,7 +2,7 @@ import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widge
 import { ms } from '../../testing/flights';
 import { GLANCE_CASES } from '../../testing/glances';
 import { NextFlightWidget } from './android/NextFlightWidget';
-import { glanceOf } from './glance';
+import { glanceOf } from '@gyd/domain/glance/glance';
 
 test.each(GLANCE_CASES)('$language, $state: the Home Screen', ({ followed, words, texts, color }) => {
   const [{ card }] = glanceOf(followed, words, ms('10:00')).timeline;

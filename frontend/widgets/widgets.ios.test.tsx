@@ -7,7 +7,7 @@ import { at, ms } from '../../testing/flights';
 import { followedFlight, GLANCE_CASES } from '../../testing/glances';
 import { device } from '../services/platform/device';
 import { widgets } from './adapter';
-import { glanceOf } from './glance';
+import { glanceOf } from '@gyd/domain/glance/glance';
 import { flightActivity } from './ios/FlightActivity';
 import { nextFlightWidget } from './ios/NextFlightWidget';
 
@@ -94,7 +94,7 @@ test('an activity starts in its window in the open app, updates, and ends when t
   await show('11:00', { gate: '7' });
   expect(flightActivity.all).toMatchObject([
     {
-      card: { flight: { gate: 'Gate 7' } },
+      card: { flight: { brief: 'Gate 7' } },
       staleDate: new Date(at('11:30')),
       url: expect.stringContaining('/flight/J2%20075'),
     },

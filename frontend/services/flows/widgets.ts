@@ -1,12 +1,13 @@
+import { type Glance, glanceOf } from '@gyd/domain/glance/glance';
 import { oneAtATime } from '@gyd/domain/oneAtATime';
 import { currentTime } from '../../stores/clock';
 import { heldFlights } from '../../stores/flights';
 import { followedIds, markFollows, useFollows } from '../../stores/follows';
 import { currentWords } from '../../stores/settings';
-import { type Glance, glanceOf } from '../../widgets/glance';
 import { services } from '../services';
 
-export const currentGlance = (): Glance => glanceOf(heldFlights(followedIds()), currentWords(), currentTime());
+export const currentGlance = (): Glance =>
+  glanceOf(heldFlights(followedIds()), currentWords(), currentTime(), followedIds().length);
 
 export const syncWidgets = oneAtATime(async () => {
   if (!services.widgets) return;

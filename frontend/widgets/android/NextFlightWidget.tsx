@@ -1,6 +1,6 @@
+import type { Card } from '@gyd/domain/glance/card';
 import { FlexWidget, TextWidget, type TextWidgetStyle } from 'react-native-android-widget';
 import { radius, space } from '../../theme/scales';
-import type { Card } from '../glance';
 
 const line = (text: string, style: TextWidgetStyle) => (
   <TextWidget text={text} maxLines={1} truncate="END" style={style} />
@@ -27,7 +27,7 @@ export function NextFlightWidget({ card: { url, background, ink, faint, title, f
     >
       {line(title, { fontSize: 14, fontWeight: '600', color: ink })}
       {flight && line(flight.when, { fontSize: 18, fontWeight: '800', color: ink })}
-      {flight && line(flight.place, { fontSize: 14, fontWeight: '600', color: ink })}
+      {!!flight?.place && line(flight.place, { fontSize: 14, fontWeight: '600', color: ink })}
       {flight && line(flight.status, { fontSize: 14, fontWeight: '600', color: flight.color })}
       {flight &&
         line([flight.label, flight.asOf, flight.isStale && flight.staleNote].filter(Boolean).join(' · '), {

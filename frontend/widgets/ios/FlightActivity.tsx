@@ -7,8 +7,8 @@ import {
   minimumScaleFactor,
   padding,
 } from '@expo/ui/swift-ui/modifiers';
+import { ACTIVITY_NAME, type Card } from '@gyd/domain/glance/card';
 import { createLiveActivity, type LiveActivityEnvironment } from 'expo-widgets';
-import type { Card } from '../glance';
 
 /** This runs in the widget extension: it can use no constant or helper from outside its body. */
 function FlightActivity(card: Card, { isStale }: LiveActivityEnvironment) {
@@ -26,7 +26,7 @@ function FlightActivity(card: Card, { isStale }: LiveActivityEnvironment) {
   const details = (
     <VStack alignment="leading" spacing={2}>
       {line(flight.when, 20, card.ink)}
-      {line(flight.place, 16, card.ink)}
+      {flight.place ? line(flight.place, 16, card.ink) : null}
       {line(asOf, 12, card.faint, 'regular')}
     </VStack>
   );
@@ -47,7 +47,7 @@ function FlightActivity(card: Card, { isStale }: LiveActivityEnvironment) {
     ),
     // With room for two words, a gate that may be invented or out of date gives way to saying so.
     compactLeading: line(flight.clock, 14, color),
-    compactTrailing: line(flight.label || (hasNoNews ? flight.asOf : flight.gate), 14, card.ink),
+    compactTrailing: line(flight.label || (hasNoNews ? flight.asOf : flight.brief), 14, card.ink),
     minimal: line(flight.clock, 11, color),
     expandedLeading: line(flight.number, 15, card.ink),
     expandedTrailing: line(flight.status, 15, color),
@@ -55,4 +55,4 @@ function FlightActivity(card: Card, { isStale }: LiveActivityEnvironment) {
   };
 }
 
-export const flightActivity = createLiveActivity('FlightActivity', FlightActivity);
+export const flightActivity = createLiveActivity(ACTIVITY_NAME, FlightActivity);

@@ -8,8 +8,8 @@ import {
   minimumScaleFactor,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
+import type { Card } from '@gyd/domain/glance/card';
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
-import type { Card } from '../glance';
 
 /** This runs in the widget extension: it can use no constant or helper from outside its body, and `card` may be `{}`. */
 function NextFlight(card: Partial<Card>, { widgetFamily }: WidgetEnvironment) {
@@ -46,7 +46,7 @@ function NextFlight(card: Partial<Card>, { widgetFamily }: WidgetEnvironment) {
     return (
       <VStack alignment="leading" modifiers={modifiers}>
         {line(`${flight.number} · ${flight.when}`, 14, undefined, 'semibold')}
-        {line(`${flight.place} · ${flight.status}`, 13, undefined)}
+        {line([flight.place, flight.status].filter(Boolean).join(' · '), 13, undefined)}
         {line(asOf, 11, undefined)}
       </VStack>
     );
@@ -55,7 +55,7 @@ function NextFlight(card: Partial<Card>, { widgetFamily }: WidgetEnvironment) {
     <VStack alignment="leading" spacing={2} modifiers={modifiers}>
       {line(card.title ?? '', 13, card.ink, 'semibold')}
       {line(flight.when, 20, card.ink, 'heavy', 2)}
-      {line(flight.place, 14, card.ink, 'semibold')}
+      {flight.place ? line(flight.place, 14, card.ink, 'semibold') : null}
       {line(flight.status, 13, flight.color, 'semibold')}
       <Spacer />
       {line(flight.isStale ? `${asOf}. ${flight.staleNote}` : asOf, 11, card.faint, 'regular', 2)}
