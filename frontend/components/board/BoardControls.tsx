@@ -6,7 +6,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useUpdatedText } from '../../hooks/useUpdatedText';
 import { useWords } from '../../hooks/useWords';
-import { useBoardChoice } from '../../stores/boardChoice';
+import { chooseBoard, useBoardChoice } from '../../stores/boardChoice';
 import { useMinute } from '../../stores/clock';
 import type { DataState } from '../../stores/dataState';
 import { radius, size, space, typeScale } from '../../theme/scales';
@@ -22,7 +22,7 @@ function SearchField() {
   const { t } = useWords();
   const [hasFocus, setHasFocus] = useState(false);
   const query = useBoardChoice((choice) => choice.query);
-  const type = (text: string) => useBoardChoice.setState({ query: text });
+  const type = (text: string) => chooseBoard({ query: text });
   return (
     <View
       style={[styles.search, { backgroundColor: palette.chip, borderColor: palette[hasFocus ? 'accent' : 'outline'] }]}
@@ -80,7 +80,7 @@ export const BoardControls = memo(function BoardControls({ dataState, isRefreshi
         options={DIRECTIONS}
         labelOf={(it) => t(`direction.${it}`)}
         chosen={direction}
-        onChoose={(it) => useBoardChoice.setState({ direction: it })}
+        onChoose={(it) => chooseBoard({ direction: it })}
       />
       <Choices
         look="pills"
@@ -88,7 +88,7 @@ export const BoardControls = memo(function BoardControls({ dataState, isRefreshi
         options={DAYS}
         labelOf={(it) => t(`day.${it}`)}
         chosen={day}
-        onChoose={(it) => useBoardChoice.setState({ day: it })}
+        onChoose={(it) => chooseBoard({ day: it })}
       />
       <SearchField />
     </View>
