@@ -16,6 +16,8 @@ export const alertMessageSchema = z.object({
   flightId: z.string(),
   title: z.string(),
   body: z.string(),
+  /** The start of `body`: the news alone, without the flight's time and place. */
+  headline: z.optional(z.string()),
   /** Makes no sound, and replaces the flight's earlier notification of its kind. */
   quiet: z.boolean(),
 });

@@ -16,8 +16,8 @@ const text = (expected: string, isValid: (value: string) => boolean) =>
 
 const flightId = text('a flight id such as "J2 123-2025-06-01-dep"', (id) => parseFlightId(id) !== null);
 const token = text(
-  `ios:, android: or local: and then the token, ${TOKEN_LENGTH_LIMIT} characters at most`,
-  (value) => value.length <= TOKEN_LENGTH_LIMIT && /^(ios|android|local):[\w:.+=~-]+$/.test(value),
+  `ios:, android:, activity: or local: and then the token, ${TOKEN_LENGTH_LIMIT} characters at most`,
+  (value) => value.length <= TOKEN_LENGTH_LIMIT && /^(ios|android|activity|local):[\w:.+=~-]+$/.test(value),
 );
 
 const registrationSchema = z.strictObject(
@@ -72,7 +72,12 @@ export const ROUTES = {
   changes: route('GET', '/changes', {
     params: z.object({ since: text('the revision of an earlier reply', (revision) => /^\d{1,15}$/.test(revision)) }),
     body: none,
-    reply: z.object({ revision: z.number(), startOver: z.boolean(), flights: z.array(flightSchema) }),
+    reply: z.object({
+      revision: z.number(),
+      startOver: z.boolean(),
+      flights: z.array(flightSchema),
+      boards: z.record(z.enum(DIRECTIONS), z.object({ fetchedAt: timeSchema, freshFor: z.number() })),
+    }),
   }),
   weather: route('GET', '/weather', {
     params: z.object({ place: text('an IATA code such as GYD', (code) => /^[A-Za-z]{3}$/.test(code)) }),
