@@ -5,6 +5,7 @@ import { DEFAULT_APP_ID } from '../domain/appId';
 import { textsIn } from '../domain/i18n/resources';
 import { LANGUAGES } from '../domain/language';
 import { version } from '../package.json';
+import { withoutFirebaseAutoInit } from './plugins/withoutFirebaseAutoInit';
 import { dark } from './theme/palettes';
 import unusedPermissions from './unusedPermissions.json';
 
@@ -51,6 +52,8 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     'expo-localization',
+    // An app built with Xcode 27 stops at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: dark.accentFill, enableBackgroundRemoteNotifications: true },
@@ -60,6 +63,8 @@ const config: ExpoConfig = {
       {
         bundleIdentifier: `${APP_ID}.widgets`,
         groupIdentifier: `group.${APP_ID}`,
+        // Gives each live activity a push token.
+        enablePushNotifications: true,
         widgets: [
           {
             ...widget,
@@ -90,4 +95,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withoutFirebaseAutoInit(config);

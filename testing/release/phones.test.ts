@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { expect, test } from 'vitest';
@@ -54,29 +55,56 @@ test('iOS gets both extensions, in one group with the app, and may wake for a pu
     'com.apple.widgetkit-extension',
   ])
     expect(plists).toContain(part);
+  // Without it a live activity has no push token.
+  expect(plists).toMatch(/ExpoWidgets_EnablePushNotifications<\/key>\s*<true\/>/);
+  // The App Store rejects this activation rule.
+  expect(plists).not.toContain('TRUEPREDICATE');
+  // An app built with Xcode 27 stops at launch without the scene life cycle.
+  expect(plists).toContain('EXExpoAppSceneDelegate');
+  expect(read(/AppDelegate\.swift$/)).toEqual([expect.stringContaining('ExpoReactNativeFactoryProvider')]);
 });
 
-test('Android gets the widget, and asks for no permission that we do not use', { timeout: TEN_MINUTES }, () => {
-  const [manifest] = prebuild('android')(/app\/src\/main\/AndroidManifest\.xml$/);
-  expect(manifest).toMatch(/<receiver android:name="[^"]*NextFlight"/);
-
-  // Gradle merges in the libraries' manifests.
-  const libraries = readdirSync('node_modules').flatMap((name) =>
-    name.startsWith('@') ? readdirSync(join('node_modules', name)).map((it) => join(name, it)) : name,
-  );
-  const manifests = libraries
-    .map((name) => join('node_modules', name, 'android/src/main/AndroidManifest.xml'))
-    .filter(existsSync)
-    .map((path) => readFileSync(path, 'utf8'));
-  const tags = [manifest, ...manifests].join().match(/<uses-permission[^>]+>/g);
-  const nameOf = (tag) => /android:name="(?:android\.permission\.)?([^"]+)"/.exec(tag)[1];
-  const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
-  expect([...new Set(tags.map(nameOf))].filter((name) => !removed.includes(name)).sort()).toEqual([
-    'ACCESS_NETWORK_STATE',
-    'INTERNET',
-    'POST_NOTIFICATIONS',
-    // The background task is a persisted job, which Android grants only with this.
-    'RECEIVE_BOOT_COMPLETED',
-    'VIBRATE',
-  ]);
+test('expo-widgets is linked on iOS only, since its WorkManager clashes with the Android widget’s', () => {
+  const linked = (platform, command = 'resolve') =>
+    execFileSync(resolve('node_modules/.bin/expo-modules-autolinking'), [command, '--platform', platform, '--json'], {
+      cwd: 'frontend',
+      encoding: 'utf8',
+    });
+  const modules = (platform) => JSON.parse(linked(platform)).modules.map(({ packageName }) => packageName);
+  expect(modules('apple')).toContain('expo-widgets');
+  expect(modules('android')).toContain('expo-notifications');
+  expect(modules('android')).not.toContain('expo-widgets');
+  const libraries = Object.keys(JSON.parse(linked('android', 'react-native-config')).dependencies);
+  expect(libraries.filter((name) => name.includes('widget'))).toEqual(['react-native-android-widget']);
 });
+
+test(
+  'Android gets the widget, a Firebase that waits, and no permission that we do not use',
+  { timeout: TEN_MINUTES },
+  () => {
+    const [manifest] = prebuild('android')(/app\/src\/main\/AndroidManifest\.xml$/);
+    expect(manifest).toMatch(/<receiver android:name="[^"]*NextFlight"/);
+    for (const flag of ['firebase_messaging_auto_init_enabled', 'firebase_analytics_collection_enabled'])
+      expect(manifest).toContain(`<meta-data android:name="${flag}" android:value="false"/>`);
+
+    // Gradle merges in the libraries' manifests.
+    const libraries = readdirSync('node_modules').flatMap((name) =>
+      name.startsWith('@') ? readdirSync(join('node_modules', name)).map((it) => join(name, it)) : name,
+    );
+    const manifests = libraries
+      .map((name) => join('node_modules', name, 'android/src/main/AndroidManifest.xml'))
+      .filter(existsSync)
+      .map((path) => readFileSync(path, 'utf8'));
+    const tags = [manifest, ...manifests].join().match(/<uses-permission[^>]+>/g);
+    const nameOf = (tag) => /android:name="(?:android\.permission\.)?([^"]+)"/.exec(tag)[1];
+    const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
+    expect([...new Set(tags.map(nameOf))].filter((name) => !removed.includes(name)).sort()).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      // The background task is a persisted job, which Android grants only with this.
+      'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
+    ]);
+  },
+);
