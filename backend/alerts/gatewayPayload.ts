@@ -1,5 +1,5 @@
-import { type AlertMessage, notificationTag, SWITCHED_KINDS } from '@gyd/domain/alerts/alert';
-import { channelOf } from '@gyd/domain/alerts/channels';
+import { type AlertMessage, notificationTag } from '@gyd/domain/alerts/alert';
+import { channelOf, isDrawnByAndroid } from '@gyd/domain/alerts/android';
 import { ACTIVITY_NAME, type FlightGlance } from '@gyd/domain/glance/card';
 import { HOUR, SECOND } from '@gyd/domain/time';
 
@@ -48,9 +48,9 @@ function androidAlert({ message, expiresAt }: Alert, now: number) {
       priority: message.quiet ? 'normal' : 'high',
       ttl: `${Math.max(1, seconds(expiresAt - now))}s`,
     },
-    data: SWITCHED_KINDS.some((kind) => kind === message.kind)
-      ? { body: JSON.stringify(message) }
-      : { title, message: body, tag: notificationTag(facts), channelId: channelOf(facts), body: JSON.stringify(facts) },
+    data: isDrawnByAndroid(message)
+      ? { title, message: body, tag: notificationTag(facts), channelId: channelOf(facts), body: JSON.stringify(facts) }
+      : { body: JSON.stringify(message) },
   };
 }
 

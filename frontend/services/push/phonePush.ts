@@ -1,27 +1,28 @@
-import {
-  type AlertMessage,
-  alertMessageSchema,
-  type AlertSwitches,
-  isWanted,
-  notificationTag,
-} from '@gyd/domain/alerts/alert';
+import { type AlertMessage, alertMessageSchema, type AlertSwitches, isWanted } from '@gyd/domain/alerts/alert';
+import { isDrawnByAndroid } from '@gyd/domain/alerts/android';
 import type { Translator } from '@gyd/domain/i18n/translator';
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
+import type { Services } from '../services';
 import { createSignal } from '../signal';
+import { createChannels, drawInTray } from './androidTray';
 import type { Permission, PushService } from './pushService';
+import { createSeenAlerts } from './seenAlerts';
 import { shareSwitches } from './sharedSwitches';
 
 const BACKGROUND_TASK = 'flight-alert';
-const CHANNELS = { aloud: 'alerts', quiet: 'quiet-alerts' };
+const isAndroid = Platform.OS === 'android';
 
-/** On iOS the title and body are the notification's own; on Android they travel in the data. */
+/** The title and body are the notification's own where the system draws it, and else travel in the data. */
 const toMessage = (data: unknown, shown?: object | null): AlertMessage | undefined =>
   alertMessageSchema.safeParse({ ...shown, ...(data as object) }).data;
 
 const messageIn = ({ request: { content } }: Notifications.Notification) =>
   toMessage(content.data, { title: content.title, body: content.body });
+
+const isPush = ({ request: { trigger } }: Notifications.Notification) =>
+  trigger !== null && 'type' in trigger && trigger.type === 'push';
 
 /** Android 13 reports "denied" before it has ever asked, so only `canAskAgain` tells the two apart. */
 function toPermission({ canAskAgain, status }: Notifications.NotificationPermissionsStatus): Permission {
@@ -29,61 +30,53 @@ function toPermission({ canAskAgain, status }: Notifications.NotificationPermiss
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
-/** Android shows its permission dialog only once a channel exists. */
-async function createChannels({ t }: Translator) {
-  if (Platform.OS !== 'android') return;
-  const { HIGH, LOW } = Notifications.AndroidImportance;
-  await Notifications.setNotificationChannelAsync(CHANNELS.aloud, { name: t('push.channel'), importance: HIGH });
-  await Notifications.setNotificationChannelAsync(CHANNELS.quiet, { name: t('push.quietChannel'), importance: LOW });
-}
-
-async function presentOnAndroid(message: AlertMessage) {
-  const identifier = notificationTag(message);
-  // Pushes may come out of order, and an older gate must not replace a newer one.
-  const showing = (await Notifications.getPresentedNotificationsAsync()).find(
-    ({ request }) => request.identifier === identifier,
-  );
-  if (showing && (messageIn(showing)?.at ?? '') > message.at) return;
-  await Notifications.scheduleNotificationAsync({
-    identifier,
-    content: { title: message.title, body: message.body, data: message, sound: !message.quiet },
-    trigger: { channelId: message.quiet ? CHANNELS.quiet : CHANNELS.aloud },
-  });
-}
-
 /** Uses the system's own device tokens. It must be created as the app's code loads, since it defines the background task. */
-export function createPhonePush(): PushService {
+export function createPhonePush({ device }: Pick<Services, 'device'>): PushService {
   const messages = createSignal<AlertMessage>();
-  const delivered = new Set<string>();
+  const noteAlert = createSeenAlerts();
   let switches: AlertSwitches | null = null;
   let channels: { words: Translator; ready: Promise<void> } | null = null;
   let token: string | null = null;
   const named = (data: unknown) => `${Platform.OS}:${String(data)}`;
 
-  /** In the foreground one push reaches both the listener and the task. */
+  /** In the foreground one push reaches both the listener and the task, and the server may send a second copy. */
   async function deliver(message: AlertMessage | undefined) {
-    if (!message || delivered.has(message.id)) return;
-    delivered.add(message.id);
-    await messages.emit(message);
+    if (!message) return;
+    const known = await noteAlert(message);
+    if (!known) return messages.emit(message);
+    // Android has just drawn an older terminal over the newer one.
+    if (known.id !== message.id && isAndroid && isDrawnByAndroid(message) && !device.isInForeground())
+      await drawInTray({ ...known, quiet: true });
   }
 
   TaskManager.defineTask<Notifications.NotificationTaskPayload>(BACKGROUND_TASK, async ({ data: payload }) => {
-    if (payload && 'data' in payload && payload.data.dataString)
-      await deliver(toMessage(JSON.parse(payload.data.dataString), payload.notification));
+    if (payload && 'data' in payload && payload.data.dataString) {
+      const { dataString, title, message: body } = payload.data;
+      await deliver(toMessage(JSON.parse(dataString), payload.notification ?? { title, body }));
+    }
     return Notifications.BackgroundNotificationTaskResult.NewData;
   });
   // Where the system refuses background work, alerts still reach the open app.
   Notifications.registerTaskAsync(BACKGROUND_TASK).catch(() => {});
-  Notifications.addNotificationReceivedListener((notification) => void deliver(messageIn(notification)));
+
+  // The system calls these two, and draws nothing by itself, while it counts the app as open. That lasts a moment
+  // longer than the app is in view, and on iOS also while Notification Centre covers it.
+  Notifications.addNotificationReceivedListener((notification) => {
+    const message = messageIn(notification);
+    if (!message || !isPush(notification)) return;
+    if (isAndroid && isDrawnByAndroid(message) && !device.isInForeground()) void drawInTray(message);
+    void deliver(message);
+  });
   Notifications.setNotificationHandler({
-    // The open app draws its own banner. iOS also keeps the alert in its list.
+    // In view, the app draws its own banner, and iOS keeps the alert in its list.
     handleNotification(notification) {
       const message = messageIn(notification);
-      const isKept = Platform.OS === 'ios' && message !== undefined && (!switches || isWanted(message.kind, switches));
+      const isShown = message !== undefined && (!switches || isWanted(message.kind, switches));
+      const isAloud = isShown && !message.quiet;
       return Promise.resolve({
-        shouldShowBanner: false,
-        shouldShowList: isKept,
-        shouldPlaySound: isKept && !message.quiet,
+        shouldShowBanner: isAloud && !device.isInForeground(),
+        shouldShowList: isShown,
+        shouldPlaySound: isAloud,
         shouldSetBadge: false,
       });
     },
@@ -122,12 +115,12 @@ export function createPhonePush(): PushService {
 
     async present(message) {
       await channels?.ready;
-      if (Platform.OS === 'android') await presentOnAndroid(message);
+      if (isAndroid && !isDrawnByAndroid(message)) await drawInTray(message);
     },
 
     configure(newSwitches, words) {
       if (newSwitches !== switches) shareSwitches((switches = newSwitches));
-      if (words !== channels?.words) channels = { words, ready: createChannels(words).catch(() => {}) };
+      if (isAndroid && words !== channels?.words) channels = { words, ready: createChannels(words).catch(() => {}) };
     },
   };
 }
