@@ -1,4 +1,4 @@
-import type { Glance } from '@gyd/domain/glance/glance';
+import type { Widgets } from '../widgets/widgets';
 import type { Api } from './api/transport';
 import type { PushService } from './push/pushService';
 import type { Unsubscribe } from './signal';
@@ -18,11 +18,6 @@ export interface Device {
   isInForeground(): boolean;
   /** Fires on a return to the foreground, and when the connection comes or goes. */
   onWake(handler: () => void): Unsubscribe;
-}
-
-export interface Widgets {
-  /** Takes and gives the running live activities' ids, by flight id. */
-  show(glance: Glance, activityIds: Record<string, string>): Promise<Record<string, string>>;
 }
 
 export interface Services {

@@ -6,7 +6,13 @@ interface AlertStatus {
   permission: Permission | null;
   /** The last try at registering for alerts failed. */
   registrationFailed: boolean;
+  /** The server has said that it cannot send alerts to phones. */
+  isUnavailable: boolean;
 }
 
 /** Whether alerts can reach this device. */
-export const useAlertStatus = create<AlertStatus>(() => ({ permission: null, registrationFailed: false }));
+export const useAlertStatus = create<AlertStatus>(() => ({
+  permission: null,
+  registrationFailed: false,
+  isUnavailable: false,
+}));

@@ -1,4 +1,4 @@
-import type { Widgets } from '../services/services';
+import type { Widgets } from './widgets';
 
 /** A browser has no widgets. */
 export const widgets: Widgets | null = null;
