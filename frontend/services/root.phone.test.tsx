@@ -115,7 +115,7 @@ test('a tapped notification opens its flight cold; Follow asks and registers; pu
   fireEvent.press(screen.getByLabelText('My Flights'));
   expect(await screen.findByLabelText('Unfollow J2 075')).toBeTruthy();
   fireEvent.press(screen.getByLabelText('Settings'));
-  fireEvent.press(await screen.findByLabelText('Gate changes'));
+  fireEvent(await screen.findByLabelText('Gate changes'), 'valueChange', false);
   expect(screen.getByText('Open system settings')).toBeTruthy();
   expect(globalThis.appGroup).toEqual(Platform.OS === 'ios' ? { silencedKinds: 'gate' } : undefined);
 

@@ -10,6 +10,7 @@ export function FollowNotice() {
   const { t } = useWords();
   const permission = useAlertStatus((status) => status.permission);
   const hasFailed = useAlertStatus(({ registrationFailed }) => registrationFailed);
+  const isUnavailable = useAlertStatus((status) => status.isUnavailable);
   const isQueued = useFollows(({ follows }) => follows.some(({ serverRegistered }) => !serverRegistered));
   if (permission && permission !== 'granted') {
     const run = permission === 'undetermined' ? () => void askForAlerts() : openSystemSettings;
@@ -22,5 +23,6 @@ export function FollowNotice() {
       />
     );
   }
+  if (isUnavailable) return <Strip tone="blue" icon="notifications-off-outline" text={t('push.unavailable')} />;
   return hasFailed && isQueued ? <Strip tone="grey" icon="cloud-upload-outline" text={t('push.queued')} /> : null;
 }

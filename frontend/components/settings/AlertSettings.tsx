@@ -1,16 +1,15 @@
 import { SWITCHED_KINDS, type SwitchedKind } from '@gyd/domain/alerts/alert';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, Switch } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { openSystemSettings } from '../../services/platform/systemSettings';
 import { useAlertStatus } from '../../stores/alertStatus';
 import { useSettings } from '../../stores/settings';
-import { radius } from '../../theme/scales';
 import { usePalette } from '../../theme/usePalette';
-import { Icon, type IconName } from '../ui/Icon';
+import type { IconName } from '../ui/Icon';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { SettingGroup, SettingRow } from './SettingRow';
+import { LinkRow, SettingGroup, SettingRow } from './SettingRow';
 
 const ICONS: Record<SwitchedKind, IconName> = {
   gate: 'exit-outline',
@@ -20,27 +19,28 @@ const ICONS: Record<SwitchedKind, IconName> = {
   landed: 'airplane-outline',
 };
 
-/** The whole row is the switch, so that it is one large target and one stop for a screen reader. */
+/** React Native for Web colours the thumb of a switch that is on by a prop of its own. */
+const onWeb = (color: string) => Platform.select({ web: { activeThumbColor: color } });
+
+/** The whole row takes a tap. Only the switch is a stop for a keyboard or screen reader. */
 function AlertSwitch({ kind }: { kind: SwitchedKind }) {
   const palette = usePalette();
   const title = useWords().t(`settings.${kind}`);
   const isOn = useSettings(({ alerts }) => alerts[kind]);
+  const turn = (value: boolean) => useSettings.setState(({ alerts }) => ({ alerts: { ...alerts, [kind]: value } }));
   return (
-    <Touchable
-      role="switch"
-      aria-checked={isOn}
-      aria-label={title}
-      onPress={() => useSettings.setState(({ alerts }) => ({ alerts: { ...alerts, [kind]: !isOn } }))}
-    >
+    <Touchable role={undefined} accessible={false} tabIndex={-1} onPress={() => turn(!isOn)}>
+      {' '}
       <SettingRow icon={ICONS[kind]} title={title}>
-        <View
-          style={[
-            styles.track,
-            { backgroundColor: palette[isOn ? 'accentFill' : 'grey'], alignItems: isOn ? 'flex-end' : 'flex-start' },
-          ]}
-        >
-          <View style={[styles.thumb, { backgroundColor: palette.onAccent }]} />
-        </View>
+        <Switch
+          aria-label={title}
+          value={isOn}
+          onValueChange={turn}
+          trackColor={{ true: palette.accentFill, false: palette.grey }}
+          thumbColor={palette.onAccent}
+          {...onWeb(palette.onAccent)}
+          style={styles.control}
+        />
       </SettingRow>
     </Touchable>
   );
@@ -49,21 +49,18 @@ function AlertSwitch({ kind }: { kind: SwitchedKind }) {
 export function AlertSettings() {
   const { t } = useWords();
   const permission = useAlertStatus((status) => status.permission) ?? 'undetermined';
-  const status = !openSystemSettings && permission === 'granted' ? t('settings.inPage') : t(`settings.${permission}`);
+  const isUnavailable = useAlertStatus((status) => status.isUnavailable);
+  const whenAllowed = isUnavailable ? 'unavailable' : openSystemSettings ? 'granted' : 'inPage';
   return (
     <Section title={t('settings.alerts')}>
       <SettingGroup>
         <SettingRow
-          icon={permission === 'denied' ? 'notifications-off-outline' : 'notifications-outline'}
+          icon={permission === 'denied' || isUnavailable ? 'notifications-off-outline' : 'notifications-outline'}
           title={t('settings.notifications')}
-          subline={status}
+          subline={t(`settings.${permission === 'granted' ? whenAllowed : permission}`)}
         />
         {openSystemSettings && (
-          <Touchable role="link" onPress={openSystemSettings}>
-            <SettingRow icon="settings-outline" title={t('settings.systemSettings')}>
-              <Icon name="open-outline" size={18} color="faint" />
-            </SettingRow>
-          </Touchable>
+          <LinkRow icon="settings-outline" title={t('settings.systemSettings')} onPress={openSystemSettings} />
         )}
       </SettingGroup>
       <SettingGroup>
@@ -78,7 +75,4 @@ export function AlertSettings() {
   );
 }
 
-const styles = StyleSheet.create({
-  track: { width: 48, padding: 3, borderRadius: radius.pill },
-  thumb: { width: 22, height: 22, borderRadius: radius.pill },
-});
+const styles = StyleSheet.create({ control: Platform.select({ web: { height: 24 }, default: {} }) });

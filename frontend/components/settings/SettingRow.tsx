@@ -5,6 +5,7 @@ import { usePalette } from '../../theme/usePalette';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 /** A card of rows with a rule between them. */
 export function SettingGroup({
@@ -50,6 +51,17 @@ export function SettingRow({ icon, title, subline, children }: Props) {
       </View>
       {children}
     </View>
+  );
+}
+
+/** A row that leads out of the app. */
+export function LinkRow({ onPress, ...row }: Omit<Props, 'children'> & { onPress: () => void }) {
+  return (
+    <Touchable role="link" onPress={onPress}>
+      <SettingRow {...row}>
+        <Icon name="open-outline" size={18} color="faint" />
+      </SettingRow>
+    </Touchable>
   );
 }
 

@@ -2,6 +2,7 @@ import { LEAD_MINUTES } from '@gyd/domain/flights/advice';
 import { LANGUAGE_NAMES } from '@gyd/domain/i18n/translation';
 import { LANGUAGES } from '@gyd/domain/language';
 import { useWords } from '../../hooks/useWords';
+import { openPrivacyPage } from '../../services/platform/privacyPage';
 import { services } from '../../services/services';
 import { useFlights } from '../../stores/flights';
 import { useSettings } from '../../stores/settings';
@@ -11,7 +12,7 @@ import { Icon } from '../ui/Icon';
 import { Section } from '../ui/Section';
 import { Touchable } from '../ui/Touchable';
 import { AlertSettings } from './AlertSettings';
-import { SettingGroup, SettingRow } from './SettingRow';
+import { LinkRow, SettingGroup, SettingRow } from './SettingRow';
 
 function LanguagePicker() {
   const { t, language: current } = useWords();
@@ -57,7 +58,7 @@ function LeadTime() {
 }
 
 export function SettingsScreen() {
-  const { t } = useWords();
+  const { t, language } = useWords();
   const isDemo = useFlights(({ demo }) => demo);
   return (
     <Screen>
@@ -77,6 +78,11 @@ export function SettingsScreen() {
               subline={t(isDemo ? 'settings.sourceDemo' : 'settings.sourceReal')}
             />
             <SettingRow icon="shield-checkmark-outline" title={t('privacy.title')} subline={t('privacy.summary')} />
+            <LinkRow
+              icon="document-text-outline"
+              title={t('settings.privacyPage')}
+              onPress={() => openPrivacyPage(language)}
+            />
             <SettingRow
               icon="information-circle-outline"
               title={t('settings.independent')}
