@@ -15,6 +15,7 @@ export async function serveWebApp(app: FastifyInstance, root: string | null): Pr
         const isNamedByContent = /[.-][\da-f]{32}\./.test(path);
         response.setHeader('cache-control', isNamedByContent ? 'public, max-age=31536000, immutable' : 'no-cache');
         response.setHeader('x-content-type-options', 'nosniff');
+        response.setHeader('vary', 'accept-encoding');
       },
     });
   }
