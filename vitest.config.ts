@@ -16,6 +16,7 @@ export default defineConfig({
       project('domain', 'domain/**/*.test.ts'),
       project('backend', 'backend/**/*.test.ts'),
       project('frontend', 'frontend/**/*.test.ts'),
+      project('operations', 'testing/operations/*.test.ts'),
       project('recorded', 'testing/recorded/*.test.ts'),
       project('release', 'testing/release/*.test.ts'),
     ],

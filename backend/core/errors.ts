@@ -17,6 +17,7 @@ const envelope = ({ code, message }: ApiError) => ({ error: { code, message } })
 /** The framework's own messages may quote the address, and with it a token, so refusals are worded here. */
 const REFUSALS: Record<number, [code: string, message: string]> = {
   404: ['not_found', 'There is nothing at this address.'],
+  408: ['too_slow', `The request did not arrive within ${LIMITS.requestTime / 1000} s.`],
   413: ['too_large', `The body is larger than the limit of ${LIMITS.requestBytes} bytes.`],
   414: ['too_long', 'The address is too long.'],
   415: ['not_json', 'The body must be sent as application/json.'],
@@ -39,10 +40,12 @@ export function toApiError(error: FastifyError | ApiError): ApiError {
 export const sendError = (reply: FastifyReply, error: ApiError): FastifyReply =>
   reply.code(error.statusCode).header('cache-control', 'no-store').send(envelope(error));
 
-/** For a request too broken or too large to reach the framework. */
+const SOCKET_FAULTS: Record<string, number> = { HPE_HEADER_OVERFLOW: 414, ERR_HTTP_REQUEST_TIMEOUT: 408 };
+
+/** For a request too broken, slow or large to reach the framework. */
 export function refuseOnSocket(error: NodeJS.ErrnoException, socket: Duplex): void {
   if (!socket.writable) return void socket.destroy();
-  const refused = refusal(error.code === 'HPE_HEADER_OVERFLOW' ? 414 : 400);
+  const refused = refusal(SOCKET_FAULTS[error.code ?? ''] ?? 400);
   const body = JSON.stringify(envelope(refused));
   const head = `HTTP/1.1 ${refused.statusCode} Refused\r\ncontent-type: application/json\r\ncontent-length: ${body.length}\r\nconnection: close`;
   socket.end(`${head}\r\n\r\n${body}`, () => socket.destroy());

@@ -14,18 +14,23 @@ import type { Config } from './config';
 import { ApiError, refuseOnSocket, sendError, toApiError } from './errors';
 import { LIMITS } from './limits';
 import type { Log } from './log';
+import { takeTurns } from './pipelining';
 
 export async function createHttp(config: Config, log: Log): Promise<FastifyInstance> {
   // The logger stays off: it would write down URLs, which hold push tokens, and addresses.
   const app = Fastify({
     bodyLimit: LIMITS.requestBytes,
-    requestTimeout: LIMITS.readTimeout,
+    requestTimeout: LIMITS.requestTime,
+    connectionTimeout: LIMITS.stalledTime,
+    // Node gives a body as long as the headers if that is longer, and by default looks for late ones only every 30 s.
+    http: { headersTimeout: LIMITS.requestTime, connectionsCheckingInterval: 500 },
     trustProxy: config.trustProxy ?? false,
     return503OnClosing: false,
     routerOptions: { maxParamLength: maxHeaderSize },
     clientErrorHandler: refuseOnSocket,
     frameworkErrors: (error, _request, reply) => void sendError(reply, toApiError(error)),
   });
+  app.addHook('onRequest', takeTurns);
   app.setErrorHandler((error: FastifyError, request, reply) => {
     const failure = toApiError(error);
     if (failure.statusCode === 500) log(`${request.method} ${request.routeOptions.url} failed: ${error.message}`);
