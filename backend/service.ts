@@ -13,6 +13,7 @@ import { Airport } from './flights/airport';
 import { flightRoutes } from './flights/routes';
 import { healthRoute } from './health';
 import { createJobs, type Jobs } from './jobs';
+import { privacyRoute } from './privacy/page';
 import { chooseSource, chooseWeather } from './sources';
 import { weatherRoutes } from './weather/routes';
 
@@ -59,6 +60,7 @@ export async function startService(config: Config, options: ServiceOptions = {})
     deviceRoutes(app, parts);
     healthRoute(app, parts);
     weatherRoutes(app, chooseWeather(config, clock), clock, log);
+    privacyRoute(app, config);
     await serveWebApp(app, webRoot);
     await Promise.race([jobs.runOnce(), sleep(GRACE, null, { ref: false })]);
     return { url: await listen(app, config), db, jobs, stop };

@@ -37,6 +37,7 @@ const settingsSchema = z.partial(
     DATABASE_URL: checked((text) => /^postgres(ql)?:\/\//.test(text), 'a postgres:// URL'),
     PUSH_GATEWAY_URL: checked(isUrl, 'an http(s) URL'),
     APP_ID: checked((text) => /^[\w.-]+$/.test(text), 'the app’s bundle id'),
+    PRIVACY_CONTACT: z.string(),
     WRITE_LIMIT_PER_MINUTE: numberFrom(1, 1_000_000_000, true),
     TRUST_PROXY: checked(
       (text) => text.split(',').every(isAddressRange),
@@ -66,6 +67,7 @@ export function readConfig(env: Record<string, string | undefined>) {
     databaseUrl: settings.DATABASE_URL,
     gatewayUrl: settings.PUSH_GATEWAY_URL,
     appId: settings.APP_ID ?? DEFAULT_APP_ID,
+    privacyContact: settings.PRIVACY_CONTACT,
     writesPerMinute: settings.WRITE_LIMIT_PER_MINUTE ?? 600,
     trustProxy: settings.TRUST_PROXY,
   };

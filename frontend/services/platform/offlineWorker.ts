@@ -17,6 +17,8 @@ declare const self: {
 const CACHE = 'app';
 const KEPT = ['/', ...BUILD_FILES];
 const PAGE_TIMEOUT = 3000;
+/** The server's own pages, for which the app's page is no substitute. */
+const SERVER_PAGES = ['/privacy', '/health', '/ready'];
 
 const pathOf = (request: Request) => new URL(request.url).pathname;
 
@@ -46,6 +48,7 @@ self.addEventListener('install', (event) =>
 self.addEventListener('activate', (event) => event.waitUntil(dropOlderBuilds().then(() => self.clients.claim())));
 self.addEventListener('fetch', (event) => {
   const { request } = event;
+  if (SERVER_PAGES.includes(pathOf(request))) return;
   if (request.mode === 'navigate') event.respondWith(page(request));
   else if (BUILD_FILES.includes(pathOf(request)))
     event.respondWith(caches.match(pathOf(request), { ignoreVary: true }).then((kept) => kept ?? fetch(request)));
