@@ -5,7 +5,7 @@ import { idOf, ms } from '../../testing/flights';
 import { startGateway } from '../../testing/gateway';
 import { scratchFolder } from '../../testing/scratch';
 import { startStandIn } from '../../testing/standIn';
-import { SQLITE_FILE } from './database';
+import { SQLITE_FILE } from './sqlite';
 
 test.each(readdirSync('testing/released'))('the database of release %s opens whole', async (release) => {
   const [DATA_DIR, gateway] = [scratchFolder(), await startGateway()];
