@@ -13,11 +13,16 @@ export function beAtAirportBy(flight: Flight, leadMinutes: number): number | nul
   return toMs(expectedTime(flight)) - leadMinutes * MINUTE;
 }
 
-/** The building to mark with "was", for as long as someone might still walk to it. */
+/** Whether someone might still walk to where the flight was. */
+const isSought = (flight: Flight): boolean => outcomeOf(flight) === 'pending' || phaseOf(flight) === 'landed';
+
+/** The building to mark with "was". */
 export const formerBuilding = (flight: Flight): Flight['movedFrom'] =>
-  flight.terminal !== null && (outcomeOf(flight) === 'pending' || phaseOf(flight) === 'landed')
-    ? flight.movedFrom
-    : null;
+  flight.terminal !== null && isSought(flight) ? flight.movedFrom : null;
+
+/** The gate to mark with "was". */
+export const formerGate = (flight: Flight): string | null =>
+  flight.gate !== null && flight.gate !== flight.formerGate && isSought(flight) ? flight.formerGate : null;
 
 /** Where the aircraft is, if it is flying its route and the report is recent. */
 export function trustedPosition(flight: Flight, now: number): Flight['position'] {

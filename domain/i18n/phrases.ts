@@ -1,8 +1,8 @@
 import type { Flight } from '../flights/flight';
-import { formerBuilding } from '../flights/advice';
+import { formerBuilding, formerGate, remainingKm } from '../flights/advice';
 import { outcomeOf, phaseOf, shownTime } from '../flights/phase';
 import { type Building, buildingOf, type Hall, HALLS, type MaybeBuilding, terminalNumber } from '../flights/terminal';
-import { bakuClock, bakuDate, type Instant, MINUTE, shiftedClock } from '../time';
+import { bakuClock, bakuDate, type Instant, MINUTE, readDay, shiftedClock } from '../time';
 import type { Translator } from './translator';
 
 export const NO_VALUE = '—';
@@ -31,26 +31,54 @@ export function wasMark(words: Translator, flight: Flight): string | null {
   return former && words.t('terminal.was', { name: buildingTag(words, former) });
 }
 
+/** "was 5", while that matters. */
+export function wasGateMark({ t }: Translator, flight: Flight): string | null {
+  const former = formerGate(flight);
+  return former && t('flight.wasGate', { gate: former });
+}
+
 /** "Wed 6 Jan" */
 export function dateText({ t }: Translator, time: Instant): string {
   const date = new Date(bakuDate(time));
   return `${t('format.weekdays').split(',')[date.getUTCDay()]} ${date.getUTCDate()} ${t('format.months').split(',')[date.getUTCMonth()]}`;
 }
 
-/** "14:05", with its date when that is not today's, so that an old time never passes for a recent one. */
+/** "yesterday", "today" or "tomorrow", and the date of any other day. */
+export function dayName(words: Translator, time: Instant, now: number): string {
+  const day = readDay(bakuDate(time), bakuDate(now));
+  return day ? words.t(`format.${day}`) : dateText(words, time);
+}
+
+/** "07:25" today, else "tomorrow 07:25" or "Fri 8 Jan 07:25", so that no time passes for another day's. */
+export const dayTimeText = (words: Translator, time: Instant, now: number): string =>
+  bakuDate(time) === bakuDate(now) ? bakuClock(time) : `${dayName(words, time, now)} ${bakuClock(time)}`;
+
+/** Like `dayTimeText`, but with a date: for text that may still be read after midnight. */
 export const momentText = (words: Translator, time: Instant, now: number): string =>
   bakuDate(time) === bakuDate(now) ? bakuClock(time) : `${dateText(words, time)}, ${bakuClock(time)}`;
 
 export const inBakuTime = ({ t }: Translator, text: string): string => t('app.labelled', { text });
 
+/** "3 h", "1 h 20 min" or "45 min" */
 export function durationText({ t }: Translator, ms: number): string {
   const total = Math.ceil(ms / MINUTE);
   const [hours, minutes] = [Math.floor(total / 60), total % 60];
-  return hours > 0 ? t('format.hours', { hours, minutes }) : t('format.minutes', { minutes });
+  const [hoursText, minutesText] = [t('format.hours', { hours }), t('format.minutes', { minutes })];
+  return hours === 0 ? minutesText : minutes === 0 ? hoursText : `${hoursText} ${minutesText}`;
 }
 
 export const distanceText = ({ t }: Translator, km: number): string =>
   t('format.km', { km: String(km).replace(/\B(?=(\d{3})+$)/g, t('format.thousands')) });
+
+/** "2,140 km to go", while an arrival's position is known. */
+export function toGoText(words: Translator, flight: Flight, now: number): string | null {
+  const km = remainingKm(flight, now);
+  return km === null ? null : words.t('flight.toGo', { distance: distanceText(words, km) });
+}
+
+/** "Also: TK 7701, QR 5512" */
+export const alsoText = ({ t }: Translator, { codeShares }: Flight): string | null =>
+  codeShares.length > 0 ? t('flight.also', { numbers: codeShares.join(', ') }) : null;
 
 export const statusText = ({ t }: Translator, flight: Flight): string => t(`status.${phaseOf(flight)}`);
 
@@ -70,17 +98,22 @@ export const flightTitle = ({ t, language }: Translator, flight: Flight): string
 export const withDemoLabel = ({ t }: Translator, { demo }: Flight, text: string): string =>
   demo ? `${t('app.demo')} · ${text}` : text;
 
-/** When and where, as far as they are known. A flight that is called off has no place to go to. */
-export function flightFacts(words: Translator, flight: Flight): string[] {
-  const time = inBakuTime(words, shiftedClock(shownTime(flight), flight.scheduled));
-  if (outcomeOf(flight) === 'calledOff') return [time];
+/** Terminal, gate and desk, as far as they are known. A flight that is called off has no place to go to. */
+export function placeFacts(words: Translator, flight: Flight): string[] {
+  if (outcomeOf(flight) === 'calledOff') return [];
   const departs = flight.direction === 'dep';
   return [
-    time,
     buildingName(words, flight),
     ...(departs || flight.gate ? [gateText(words, flight)] : []),
     ...(departs && flight.checkInDesk ? [deskText(words, flight)] : []),
   ];
+}
+
+/** When and where. Given `now`, the time names its day. */
+export function flightFacts(words: Translator, flight: Flight, now?: number): string[] {
+  const time = shownTime(flight);
+  const when = now === undefined ? shiftedClock(time, flight.scheduled) : dayTimeText(words, time, now);
+  return [inBakuTime(words, when), ...placeFacts(words, flight)];
 }
 
 export const shareText = (words: Translator, flight: Flight, fetchedAt: string): string =>
