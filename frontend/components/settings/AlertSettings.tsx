@@ -30,7 +30,6 @@ function AlertSwitch({ kind }: { kind: SwitchedKind }) {
   const turn = (value: boolean) => useSettings.setState(({ alerts }) => ({ alerts: { ...alerts, [kind]: value } }));
   return (
     <Touchable role={undefined} accessible={false} tabIndex={-1} onPress={() => turn(!isOn)}>
-      {' '}
       <SettingRow icon={ICONS[kind]} title={title}>
         <Switch
           aria-label={title}
