@@ -1,17 +1,12 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { bakuDate, HOUR, toIso } from '@gyd/domain/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { idOf, row } from '../testing/flights';
 import { startGateway } from '../testing/gateway';
 import { loopback, scratchFolder, scratchStore } from '../testing/scratch';
-import { feedFile, spawnNode, startServer } from '../testing/serverProcess';
+import { feedFile, flightAt, idNow, spawnNode, startServer } from '../testing/serverProcess';
 
-const scheduled = toIso(Date.now() + 2 * HOUR);
-const flightAt = (gate, number = 'J2 1') => row(number, { scheduled, gate });
-const idNow = (number) => idOf(number, 'dep', bakuDate(scheduled));
 const soon = (read) => expect.poll(read, { timeout: 20_000, interval: 20 });
 
 test.each([

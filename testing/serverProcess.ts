@@ -3,7 +3,9 @@ import { once } from 'node:events';
 import { renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { bakuDate, HOUR, toIso } from '@gyd/domain/time';
 import { clientOf } from './client';
+import { idOf, row } from './flights';
 import { atCleanUp, scratchFolder } from './scratch';
 
 const BUILT_SERVER = fileURLToPath(new URL('../dist/server.js', import.meta.url));
@@ -42,3 +44,8 @@ export function feedFile(flights: unknown[], extras = {}) {
   write(flights);
   return { path, write };
 }
+
+/** A process runs on the real clock, so its flights leave two hours from now. */
+const scheduled = toIso(Date.now() + 2 * HOUR);
+export const flightAt = (gate: string, number = 'J2 1') => row(number, { scheduled, gate });
+export const idNow = (number: string) => idOf(number, 'dep', bakuDate(scheduled));
