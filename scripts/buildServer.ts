@@ -1,4 +1,5 @@
 import { build } from 'esbuild';
+import { precomputed } from './precomputed';
 
 await build({
   entryPoints: ['backend/main.ts'],
@@ -12,5 +13,6 @@ await build({
   banner: {
     js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
   },
+  plugins: [precomputed(/airportLines\.ts$/)],
   logLevel: 'warning',
 });
