@@ -10,3 +10,10 @@ test.each(GLANCE_CASES)('$language, $state: the Home Screen', ({ followed, words
   expect(tree.props).toMatchObject({ clickAction: 'OPEN_URI', clickActionData: { uri: card.url } });
   for (const text of [...texts, color]) expect(JSON.stringify(tree.children)).toContain(text);
 });
+
+test('a stale widget says so, and loses its status colour', () => {
+  const [{ followed, words, color }] = GLANCE_CASES;
+  const [{ card }] = glanceOf(followed, words, ms('10:30')).timeline;
+  const drawn = JSON.stringify(buildWidgetTree(<NextFlightWidget card={card} />).children);
+  expect([drawn.includes('No recent news'), drawn.includes(color)]).toEqual([true, false]);
+});

@@ -62,3 +62,13 @@ test('a widget renders before the app has written anything, and a stale activity
     false,
   ]);
 });
+
+test.each(['systemSmall', 'accessoryRectangular'])(
+  'a stale %s widget says so, and loses its status colour',
+  (widgetFamily) => {
+    const [{ followed, words, color }] = GLANCE_CASES;
+    const [{ card }] = glanceOf(followed, words, ms('10:30')).timeline;
+    const drawn = render(nextFlightWidget, card, { widgetFamily });
+    expect([drawn.includes('No recent news'), drawn.includes(color)]).toEqual([true, false]);
+  },
+);

@@ -65,8 +65,8 @@ export async function syncActivities(activities: LiveActivities, glances: Activi
     const oldId = activityIdOf(flightId);
     if (oldId && notes[oldId]) continue;
     const hasRunOut = oldId !== null && now >= (before[oldId]?.startedAt ?? Infinity) + LONGEST_LIFE;
-    // A flight that was over may come back to the stand, or operate after all.
-    if (hasRunOut || glance.isOver) setActivityId(flightId, null);
+    // A flight that is known to be over may come back to the stand, or operate after all.
+    if (hasRunOut || (glance.isOver && now < glance.staleAt)) setActivityId(flightId, null);
     if (activityIdOf(flightId) || !glance.canStart || !services.device.isInForeground()) continue;
     const id = activities.start(glance);
     if (id) notes[id] = { startedAt: now, fetchedAt: toMs(glance.fetchedAt) };

@@ -41,7 +41,7 @@ function NextFlight(card: Partial<Card>, { widgetFamily }: WidgetEnvironment) {
   ];
   if (!flight) return <VStack modifiers={modifiers}>{line(card.title ?? '—', 14, card.ink, 'semibold', 2)}</VStack>;
 
-  const asOf = [flight.label, flight.asOf].filter(Boolean).join(' · ');
+  const asOf = [flight.label, flight.asOf, flight.isStale && flight.staleNote].filter(Boolean).join(' · ');
   if (isOnLockScreen) {
     return (
       <VStack alignment="leading" modifiers={modifiers}>
@@ -56,9 +56,9 @@ function NextFlight(card: Partial<Card>, { widgetFamily }: WidgetEnvironment) {
       {line(card.title ?? '', 13, card.ink, 'semibold')}
       {line(flight.when, 20, card.ink, 'heavy', 2)}
       {flight.place ? line(flight.place, 14, card.ink, 'semibold') : null}
-      {line(flight.status, 13, flight.color, 'semibold')}
+      {line(flight.status, 13, flight.isStale ? card.faint : flight.color, 'semibold')}
       <Spacer />
-      {line(flight.isStale ? `${asOf}. ${flight.staleNote}` : asOf, 11, card.faint, 'regular', 2)}
+      {line(asOf, 11, card.faint, 'regular', 2)}
     </VStack>
   );
 }
