@@ -13,6 +13,7 @@ import unusedPermissions from './unusedPermissions.json';
 const {
   APP_ID = DEFAULT_APP_ID,
   APPLE_TEAM_ID,
+  BUILD_NUMBER = '1',
   GOOGLE_SERVICES_FILE,
 } = process.env as Record<string, string | undefined>;
 
@@ -33,9 +34,15 @@ const config: ExpoConfig = {
       return [language, { ios: { CFBundleDisplayName: name }, android: { app_name: name } }];
     }),
   ),
-  ios: { bundleIdentifier: APP_ID, appleTeamId: APPLE_TEAM_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
+    appleTeamId: APPLE_TEAM_ID,
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     googleServicesFile: GOOGLE_SERVICES_FILE,
     // A backup would carry the follows off the device, and restore one phone's push token onto another.
     allowBackup: false,

@@ -1,11 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { expect, test } from 'vitest';
 import { expo } from '../../scripts/expo';
 import { scratchFolder } from '../scratch';
 
-const APP_ID = 'org.example.bakuflights';
+const APP_ID = 'org.you.flights';
 const TEN_MINUTES = 600_000;
 
 /** Prebuild writes into the project, so it gets a copy. */
@@ -13,6 +13,7 @@ function prebuild(platform) {
   const root = scratchFolder();
   for (const part of ['frontend', 'domain', 'package.json', 'tsconfig.base.json'])
     cpSync(part, join(root, part), { recursive: true });
+  writeFileSync(join(root, 'frontend/.env'), `APP_ID=${APP_ID}\nBUILD_NUMBER=77\n`);
   symlinkSync(resolve('node_modules'), join(root, 'node_modules'));
   expo(
     ['prebuild', '--no-install', '--platform', platform, '--template', resolve('node_modules/expo/template.tgz')],
@@ -55,6 +56,9 @@ test('iOS gets both extensions, in one group with the app, and may wake for a pu
     'com.apple.widgetkit-extension',
   ])
     expect(plists).toContain(part);
+  // The App Store wants the app and both extensions to have one build number.
+  expect(plists.match(/CFBundleVersion<\/key>\s*<string>77</g)).toHaveLength(2);
+  expect(project).toMatch(/CURRENT_PROJECT_VERSION = "?77"?;[^}]*alert-switches/);
   // Without it a live activity has no push token.
   expect(plists).toMatch(/ExpoWidgets_EnablePushNotifications<\/key>\s*<true\/>/);
   // The App Store rejects this activation rule.
@@ -82,7 +86,9 @@ test(
   'Android gets the widget, a Firebase that waits, and no permission that we do not use',
   { timeout: TEN_MINUTES },
   () => {
-    const [manifest] = prebuild('android')(/app\/src\/main\/AndroidManifest\.xml$/);
+    const read = prebuild('android');
+    expect(read(/app\/build\.gradle$/)).toEqual([expect.stringContaining('versionCode 77')]);
+    const [manifest] = read(/app\/src\/main\/AndroidManifest\.xml$/);
     expect(manifest).toMatch(/<receiver android:name="[^"]*NextFlight"/);
     for (const flag of ['firebase_messaging_auto_init_enabled', 'firebase_analytics_collection_enabled'])
       expect(manifest).toContain(`<meta-data android:name="${flag}" android:value="false"/>`);
