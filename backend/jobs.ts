@@ -1,18 +1,16 @@
 import { type Clock, DAY, MINUTE, SECOND } from '@gyd/domain/time';
-import { dispatchAlerts } from './alerts/dispatcher';
+import { createDispatcher } from './alerts/dispatcher';
 import { gatewaySender } from './alerts/gatewaySender';
-import { type Audience, deleteAlertsBefore } from './alerts/queries';
-import { recordingSender } from './alerts/recordingSender';
-import type { PushSender } from './alerts/sender';
+import { deleteMessagesBefore, recordingSender } from './alerts/recordingSender';
 import type { Config } from './core/config';
 import { postgresLeadership, soleLeadership } from './core/leadership';
 import { faultReporter, type Log } from './core/log';
 import { createLoop } from './core/loop';
 import type { Database } from './core/tables';
 import { deleteDevicesSilentSince } from './devices/queries';
-import { poll } from './feed/poller';
+import { createPoller } from './feed/poller';
 import type { Source } from './feed/source';
-import type { Airport } from './flights/airport';
+import type { FlightCache } from './flights/cache';
 import { dropOldFlights } from './flights/retention';
 
 const TIDY_EVERY = MINUTE;
@@ -21,7 +19,7 @@ const LEAD_CHECK_EVERY = SECOND / 2;
 interface Parts {
   config: Config;
   db: Database;
-  airport: Airport;
+  cache: FlightCache;
   source: Source;
   clock: Clock;
   log: Log;
@@ -30,7 +28,7 @@ interface Parts {
 }
 
 /** The work that runs by itself. Only the leading instance polls, sends and tidies; the others reload what it commits. */
-export function createJobs({ config, db, airport, source, clock, log, manual }: Parts) {
+export function createJobs({ config, db, cache, source, clock, log, manual }: Parts) {
   const leadership = config.databaseUrl ? postgresLeadership(config.databaseUrl) : soleLeadership;
   let leads = false;
   let hasStarted = false;
@@ -43,44 +41,36 @@ export function createJobs({ config, db, airport, source, clock, log, manual }: 
     return { ...createLoop(manual ? null : every, attempt, fault.failed), fault };
   }
 
-  const senders: [Audience, PushSender][] = config.gatewayUrl
-    ? [
-        ['local', recordingSender(db)],
-        ['phones', gatewaySender(config.gatewayUrl, config.appId, clock)],
-      ]
-    : [['all', recordingSender(db)]];
-  const sending = senders.map(([audience, sender]) =>
-    job(
-      'Sending alerts',
-      SECOND,
-      async (stopped) => leads && dispatchAlerts({ db, airport, clock, sender, audience }, stopped),
-    ),
-  );
-  const sendNow = () => Promise.all(sending.map((loop) => loop.runNow()));
+  const { gatewayUrl: url, appId, gatewayPatience: patience } = config;
+  const local = recordingSender(db);
+  const senders = { local, phones: url ? gatewaySender({ url, appId, clock, patience }) : local };
+  const dispatcher = createDispatcher({ db, cache, clock, log, senders, maySend: () => leads });
+  const sending = job('Noting alerts', SECOND, manual ? dispatcher.finish : dispatcher.round);
+  const poll = createPoller({ db, cache, source, clock, log, staleAfter: config.staleAfter });
 
   async function tidy() {
     const now = clock();
     if (now - tidiedAt < TIDY_EVERY) return;
     tidiedAt = now;
-    await dropOldFlights(db, airport, now);
+    await dropOldFlights(db, cache, now);
     await deleteDevicesSilentSince(db, now - 7 * DAY);
-    await deleteAlertsBefore(db, now - 2 * DAY);
+    await deleteMessagesBefore(db, now - 2 * DAY);
   }
 
   const polling = job('Reading the source', config.pollEvery, async (stopped) => {
     if (!leads) return false;
     try {
-      await poll({ db, airport, source, clock, staleAfter: config.staleAfter }, stopped);
+      await poll(stopped);
     } finally {
-      void sendNow();
+      if (!manual) void sending.runNow();
       // Tidying changes flights too, so it takes turns with the reads.
       await tidy().catch((error: Error) => log(`Tidying failed: ${error.message}`));
     }
     return true;
   });
 
-  const tending = job('Reading a flight’s page', SECOND, async (stopped) => {
-    if (leads) await source.tend?.(stopped);
+  const readingPages = job('Reading a flight’s page', SECOND, async (stopped) => {
+    if (leads) await source.readNextPage?.(stopped);
     return false;
   });
 
@@ -90,7 +80,7 @@ export function createJobs({ config, db, airport, source, clock, log, manual }: 
       leads = false;
       throw error;
     });
-    if (!led || !holds) await airport.reload();
+    if (!led || !holds) await cache.reload();
     leads = holds;
     if (leads && !led && hasStarted) void polling.runNow();
   });
@@ -102,16 +92,27 @@ export function createJobs({ config, db, airport, source, clock, log, manual }: 
     get sourceFault() {
       return polling.fault.current;
     },
+    get sendingFault() {
+      return dispatcher.fault;
+    },
+    get lastSentAt() {
+      return dispatcher.lastSentAt;
+    },
     /** Runs every job once, in order. Unless the jobs are manual, each then repeats by itself. */
     async runOnce() {
       await leading.runNow();
       hasStarted = !manual;
       await polling.runNow();
-      await sendNow();
-      await tending.runNow();
+      await sending.runNow();
+      await readingPages.runNow();
     },
     async stop() {
-      await Promise.all([leading, polling, tending, ...sending].map((loop) => loop.stop()));
+      await Promise.all([
+        dispatcher.stop().catch(sending.fault.failed),
+        ...[polling, readingPages, sending].map((loop) => loop.stop()),
+      ]);
+      // The lead is kept until the last send is noted, so that no other instance repeats it.
+      await leading.stop();
       await leadership.release();
     },
   };

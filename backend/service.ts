@@ -9,7 +9,7 @@ import { consoleLog, type Log } from './core/log';
 import { serveWebApp } from './core/webApp';
 import { deviceRoutes } from './devices/routes';
 import type { Source } from './feed/source';
-import { Airport } from './flights/airport';
+import { FlightCache } from './flights/cache';
 import { flightRoutes } from './flights/routes';
 import { healthRoute } from './health';
 import { createJobs, type Jobs } from './jobs';
@@ -51,11 +51,11 @@ export async function startService(config: Config, options: ServiceOptions = {})
   }
 
   try {
-    const airport = new Airport(db, config.feed);
-    await airport.reload();
-    const source = options.source ?? chooseSource(config, clock, airport.state !== null);
-    jobs = createJobs({ config, db, airport, source, clock, log, manual });
-    const parts = { ...config, db, airport, source, jobs, clock };
+    const cache = new FlightCache(db, config.feed);
+    await cache.reload();
+    const source = options.source ?? chooseSource(config, clock, cache.state !== null);
+    jobs = createJobs({ config, db, cache, source, clock, log, manual });
+    const parts = { ...config, db, cache, source, jobs, clock };
     flightRoutes(app, parts);
     deviceRoutes(app, parts);
     healthRoute(app, parts);

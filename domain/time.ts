@@ -16,6 +16,8 @@ export const DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 export type Day = (typeof DAYS)[number];
 
 export const toMs = (time: Instant): number => (typeof time === 'number' ? time : Date.parse(time));
+/** The start of the minute, which is all that people are shown. */
+export const toMinute = (time: Instant): number => Math.floor(toMs(time) / MINUTE) * MINUTE;
 export const toIso = (time: Instant): string => new Date(time).toISOString().replace('.000Z', 'Z');
 
 const wallClock = (time: Instant): string => new Date(toMs(time) + BAKU_OFFSET).toISOString();

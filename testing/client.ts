@@ -9,6 +9,7 @@ export function clientOf(url: () => string) {
     get,
     board: (day = 'today', direction = 'dep') =>
       get<(Flight & { fetchedAt: string })[]>(`/flights?day=${day}&direction=${direction}`),
+    flight: (id: string) => get<Flight & { fetchedAt: string }>(`/flights/${encodeURIComponent(id)}`),
     history: (id: string) => get<HistoryEntry[]>(`/flights/${encodeURIComponent(id)}/history`),
     messages: (token: string) => get<AlertMessage[]>(`/devices/${token}/messages`),
     health: () => get<ReplyOf<'health'>>('/health'),

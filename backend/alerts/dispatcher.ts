@@ -1,110 +1,182 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { stillHolds } from '@gyd/domain/alerts/announce';
-import { wordAlert } from '@gyd/domain/alerts/wording';
-import type { Flight } from '@gyd/domain/flights/flight';
-import { shownTime } from '@gyd/domain/flights/phase';
-import { translatorFor } from '@gyd/domain/i18n/translator';
-import { type Clock, HOUR, MINUTE, SECOND, toIso, toMs } from '@gyd/domain/time';
-import { inChunks } from '../core/database';
-import { messageOf } from '../core/log';
+import { oneAtATime } from '@gyd/domain/oneAtATime';
+import { type Clock, SECOND } from '@gyd/domain/time';
+import pLimit from 'p-limit';
+import { faultReporter, type Log } from '../core/log';
 import { backOff } from '../core/loop';
 import type { Database } from '../core/tables';
-import { deleteDevices } from '../devices/queries';
-import type { Airport } from '../flights/airport';
-import { type Audience, dueAlerts, type OwedAlert, postponeAlert, revisionOf, settleAlert } from './queries';
-import { type Delivery, type PushSender, type Refusal, SEND_LIMITS } from './sender';
+import { deleteDevicesIn } from '../devices/queries';
+import type { FlightCache } from '../flights/cache';
+import { type Audience, type Batch, inBatches, split } from './batches';
+import { type Plan, planFor } from './plan';
+import { type DueFollow, dueFollows, isAnyRetryWaiting, postpone, saveTold } from './queries';
+import { kindOfToken, type PushSender, type Refusal } from './sender';
 
-const ALERTS_PER_ROUND = 1500;
+const REQUESTS_AT_ONCE = 64;
+const FOLLOWS_A_ROUND = 5000;
+const FOLLOWS_AT_ONCE = 30_000;
+const RETRY = { first: SECOND, most: 15 * SECOND };
 
 interface Parts {
   db: Database;
-  airport: Airport;
+  cache: FlightCache;
   clock: Clock;
-  sender: PushSender;
-  audience: Audience;
+  log: Log;
+  senders: { local: PushSender; phones: PushSender };
+  /** Asked before each request, since an instance can lose the lead at any moment. */
+  maySend: () => boolean;
 }
 
-/** An alert and those of its followers who get it in the same words. */
-interface Group {
-  alert: OwedAlert;
-  tokens: string[];
+/** What became of some followers' turn. They get no other until it is in the database. */
+interface Outcome {
+  follows: DueFollow[];
+  save: (tx: Database) => Promise<unknown>;
 }
 
-function groupAlike(owed: OwedAlert[]): Group[] {
-  const groups = new Map<string, Group>();
-  for (const alert of owed) {
-    const key = [alert.id, alert.language, alert.quiet, alert.attempts, alert.from].join();
-    if (!groups.has(key)) groups.set(key, { alert, tokens: [] });
-    groups.get(key)?.tokens.push(alert.token);
+const keyOf = ({ token, flightId }: DueFollow) => `${token} ${flightId}`;
+const tokensOf = (follows: DueFollow[]) => follows.map(({ token }) => token);
+
+/** Tells each follower the difference between what they were last told and their flight now. */
+export function createDispatcher({ db, cache, clock, log, senders, maySend }: Parts) {
+  const fault = faultReporter(log, 'Sending alerts');
+  const inTurn = pLimit(REQUESTS_AT_ONCE);
+  const taken = new Set<string>();
+  const underWay = new Set<Promise<void>>();
+  const unsaved: Outcome[] = [];
+  let lastSentAt: number | null = null;
+  let hasSentSinceFault = false;
+  let isStopping = false;
+
+  function note(follows: DueFollow[], save: (tx: Database, first: DueFollow) => Promise<unknown>) {
+    const [first] = follows;
+    if (first) unsaved.push({ follows, save: (tx) => save(tx, first) });
   }
-  return [...groups.values()].flatMap(({ alert, tokens }) =>
-    inChunks(tokens, SEND_LIMITS.tokens).map((chunk) => ({ alert, tokens: chunk })),
-  );
-}
-
-/** Worded as it is sent, so that an alert that waited states today's gate. Null once it is overtaken or too late. */
-function deliveryFor({ alert, tokens }: Group, flight: Flight | undefined, now: number): Delivery | null {
-  if (!flight || !stillHolds(alert.kind, flight)) return null;
-  const expiresAt = Math.max(alert.at, toMs(shownTime(flight))) + HOUR;
-  if (expiresAt <= now) return null;
-  const { id, kind, flightId, from } = alert;
-  const quiet = alert.quiet === 1;
-  const text = wordAlert(translatorFor(alert.language), { kind, from, quiet }, flight);
-  return { message: { id, at: toIso(alert.at), kind, flightId, ...text, quiet }, tokens, expiresAt };
-}
-
-async function sendGroups(
-  { db, airport, clock, sender }: Parts,
-  groups: Group[],
-  signal: AbortSignal,
-): Promise<Refusal[]> {
-  const planned = groups.map((group) => ({
-    ...group,
-    delivery: deliveryFor(group, airport.state?.flights.get(group.alert.flightId)?.flight, clock()),
-  }));
-  const deliveries = planned.flatMap(({ delivery }) => delivery ?? []);
-  const refuseAll = (error: unknown) =>
-    deliveries.flatMap((delivery) =>
-      delivery.tokens.map((token) => ({ delivery, token, reason: messageOf(error), isDead: false })),
+  const noteTold = (follows: DueFollow[], { told, isUpToDate, dueAt }: Plan, newsRevision: number) =>
+    note(follows, (tx, { flightId }) =>
+      saveTold(tx, flightId, tokensOf(follows), { told, told_revision: isUpToDate ? newsRevision : 0, due_at: dueAt }),
     );
-  const refusals = deliveries.length > 0 ? await sender.send(deliveries, signal).catch(refuseAll) : [];
+  const noteGone = (follows: DueFollow[]) => note(follows, (tx) => deleteDevicesIn(tx, tokensOf(follows)));
+  const noteRefused = (follows: Audience) =>
+    note(follows, (tx, { flightId, attempts }) =>
+      postpone(tx, flightId, tokensOf(follows), clock() + backOff(attempts + 1, RETRY.first, RETRY.most)),
+    );
 
-  await db.transaction().execute(async (tx) => {
-    for (const { alert, tokens, delivery } of planned) {
-      const again = new Set(
-        refusals.filter((refusal) => refusal.delivery === delivery && !refusal.isDead).map(({ token }) => token),
-      );
-      const settled = tokens.filter((token) => !again.has(token));
-      if (settled.length > 0) await settleAlert(tx, alert.id, settled);
-      if (again.size > 0)
-        await postponeAlert(tx, alert.id, [...again], clock() + backOff(alert.attempts + 1, SECOND, MINUTE));
+  function failed(reason: unknown) {
+    fault.failed(reason);
+    hasSentSinceFault = false;
+  }
+
+  /** Makes one request, worded from the flight as it is now. Gives back its audiences if it failed as a whole. */
+  async function attempt(batch: Batch): Promise<Batch> {
+    const [{ flightId, token }] = batch[0] as [DueFollow];
+    const { state } = cache;
+    const stored = state?.flights.get(flightId);
+    if (!state || !stored || isStopping || !maySend()) {
+      note(batch.flat(), () => Promise.resolve());
+      return [];
+    }
+    const moment = { stored, readAt: state.status.boards[stored.flight.direction].readAt, now: clock() };
+    const sends = batch.flatMap((audience) => {
+      const plan = planFor(audience[0] as DueFollow, moment);
+      if (!plan.push) noteTold(audience, plan, stored.newsRevision);
+      return plan.push ? { audience, plan, push: plan.push, tokens: tokensOf(audience) } : [];
+    });
+    if (sends.length === 0) return [];
+
+    const isLocal = kindOfToken(token) === 'local';
+    let refusals: Refusal[];
+    try {
+      refusals = await senders[isLocal ? 'local' : 'phones'].send(sends);
+    } catch (error) {
+      failed(error);
+      return sends.map(({ audience }) => audience);
+    }
+    const refusalOf = new Map(refusals.map((refusal) => [refusal.token, refusal]));
+    for (const { audience, plan, push } of sends) {
+      const accepted = audience.filter((it) => !refusalOf.has(it.token));
+      if ('glance' in push && push.glance.isOver) noteGone(accepted);
+      else noteTold(accepted, plan, stored.newsRevision);
+      noteGone(audience.filter((it) => refusalOf.get(it.token)?.isDead));
+      noteRefused(audience.filter((it) => refusalOf.get(it.token)?.isDead === false));
+      if (accepted.length > 0 && !isLocal) [lastSentAt, hasSentSinceFault] = [clock(), true];
+    }
+    const refusal = refusals.find(({ isDead }) => !isDead);
+    if (refusal) failed(refusal.reason);
+    return [];
+  }
+
+  /** One token can fail a whole request, so a failed one is split, and split again for as long as that helps. */
+  async function deliver(batch: Batch): Promise<void> {
+    const send = (part: Batch) => inTurn(attempt, part).finally(nudge);
+    for (let parts = [batch], isFirst = true; parts.length > 0; isFirst = false) {
+      const failures = (await Promise.all(parts.map(send))).filter((part) => part.length > 0);
+      const isWorthSplitting = isFirst || failures.length < parts.length;
+      parts = failures.flatMap((part) => {
+        if (isWorthSplitting && part.flat().length > 1) return split(part);
+        part.forEach(noteRefused);
+        return [];
+      });
+    }
+  }
+
+  /** While this fails, as on a full disk, nothing more is sent, and so nothing is sent twice. */
+  async function saveOutcomes() {
+    const outcomes = [...unsaved];
+    if (outcomes.length === 0) return;
+    await db.transaction().execute(async (tx) => {
+      for (const { save } of outcomes) await save(tx);
+    });
+    unsaved.splice(0, outcomes.length);
+    for (const { follows } of outcomes) for (const follow of follows) taken.delete(keyOf(follow));
+    if (fault.current && hasSentSinceFault && !(await isAnyRetryWaiting(db))) fault.recovered();
+  }
+
+  /** Saving and taking share one queue, so that no follower is taken with what they were told before the last send. */
+  const round = oneAtATime(async () => {
+    await saveOutcomes();
+    const { state } = cache;
+    if (!state || isStopping || !maySend() || taken.size >= FOLLOWS_AT_ONCE) return;
+    const due = await dueFollows(db, state.status.scope, clock(), taken.size + FOLLOWS_A_ROUND);
+    const free = due.filter((follow) => {
+      // A change can be read between its commit and the moment that it shows in memory. It waits for that.
+      const isShown = follow.newsRevision <= (state.flights.get(follow.flightId)?.newsRevision ?? -1);
+      return isShown && !taken.has(keyOf(follow)) && taken.add(keyOf(follow));
+    });
+    for (const batch of inBatches(free)) {
+      const delivery = deliver(batch)
+        .catch(failed)
+        .finally(() => (underWay.delete(delivery), nudge()));
+      underWay.add(delivery);
     }
   });
-  await deleteDevices(
-    db,
-    refusals.filter(({ isDead }) => isDead).map(({ token }) => token),
-  );
-  return refusals.filter(({ isDead }) => !isDead);
-}
 
-/** Sends all that is due, and tells whether there was any. Rejects with the reason if some has to be tried again. */
-export async function dispatchAlerts(parts: Parts, stopped: AbortSignal): Promise<boolean> {
-  const { db, airport, clock, audience } = parts;
-  const startedAt = clock();
-  let refused: Refusal | undefined;
-  let hasSent = false;
-  while (airport.state && !stopped.aborted) {
-    const { scope, revision } = airport.state.reading;
-    const due = await dueAlerts(db, scope, audience, startedAt, ALERTS_PER_ROUND);
-    // An alert can be read between its commit and the moment that its flight shows in memory. It waits for that.
-    const owed = due.filter(({ id }) => revisionOf(id) <= revision);
-    if (owed.length === 0) break;
-    hasSent = true;
-    for (const groups of inChunks(groupAlike(owed), SEND_LIMITS.deliveries)) {
-      refused = (await sendGroups(parts, groups, stopped))[0] ?? refused;
-      await nextTurn();
-    }
+  /** A round that fails here fails again, and is reported, when the job next runs one. */
+  function nudge() {
+    round().catch(() => {});
   }
-  if (refused) throw new Error(refused.reason);
-  return hasSent;
+
+  async function finish() {
+    do {
+      await Promise.all(underWay);
+      await round();
+    } while (underWay.size > 0 || unsaved.length > 0);
+  }
+
+  return {
+    /** Starts all that is due, without waiting for it. */
+    round,
+    /** Resolves when all that is due has been tried. */
+    finish,
+    /** Lets the requests under way end, since one cut short would be sent again. */
+    stop() {
+      isStopping = true;
+      return finish();
+    },
+    get fault() {
+      return fault.current;
+    },
+    /** When this instance last handed a phone's push over. */
+    get lastSentAt() {
+      return lastSentAt;
+    },
+  };
 }

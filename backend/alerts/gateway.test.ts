@@ -1,6 +1,7 @@
 import { HOUR, SECOND } from '@gyd/domain/time';
 import { expect, test } from 'vitest';
 import { at, idOf, ms, row } from '../../testing/flights';
+import { addFollowers } from '../../testing/followers';
 import { startGateway } from '../../testing/gateway';
 import { startStandIn } from '../../testing/standIn';
 
@@ -21,8 +22,8 @@ test('each platform gets what expo-notifications reads, and local tokens are sti
   await change({ gate: 'B2' });
   const [message] = await server.messages('local:a');
   const { title, body, ...facts } = message;
-  expect(gateway.requests).toBe(1);
-  expect(gateway.received).toEqual([
+  expect(gateway.requests).toBe(2);
+  expect(gateway.received.toSorted((a, b) => a.platform - b.platform)).toEqual([
     {
       notif_id: '0',
       tokens: [APPLE],
@@ -41,7 +42,7 @@ test('each platform gets what expo-notifications reads, and local tokens are sti
       data: { body: facts },
     },
     {
-      notif_id: '1',
+      notif_id: '0',
       tokens: [ANDROID],
       platform: 2,
       android: { priority: 'high', ttl: '18000s' },
@@ -62,20 +63,17 @@ test('the longest texts that a feed may hold still fit in a push', async () => {
   const { gateway, change } = await setUp([`ios:${APPLE}`, `android:${ANDROID}`], 'ru');
   const long = '界'.repeat(100);
   await change({ cityCode: 'ZZZ', cityName: long, terminal: long, gate: long, checkInDesk: long });
-  expect(gateway.received.map((it) => Buffer.byteLength(JSON.stringify(it)) < 4096)).toEqual([true, true]);
+  expect(gateway.received.map((it) => Buffer.byteLength(JSON.stringify(it)) < 4096)).toEqual(Array(4).fill(true));
 });
 
 test('many followers go out in batches within the gateway’s limits', async () => {
   const { gateway, server, change } = await setUp([]);
   const tokens = Array.from({ length: 2200 }, (_, index) => `android:t${index}`);
-  await server.db
-    .insertInto('devices')
-    .values(tokens.map((token) => ({ token, language: 'en', app_version: '1', updated_at: server.clock() })))
-    .execute();
-  await server.db
-    .insertInto('follows')
-    .values(tokens.map((token) => ({ token, flight_id: ID, scope: 'live' })))
-    .execute();
+  await addFollowers(
+    server.db,
+    tokens.map((token) => ({ token, flightId: ID })),
+    server.clock(),
+  );
   await change({ gate: 'B2' });
   expect(gateway.received.flatMap((it) => it.tokens.map((token) => `android:${token}`)).sort()).toEqual(tokens.sort());
   expect(gateway.requests).toBeLessThan(4);
@@ -121,8 +119,18 @@ test('a quiet change that overtakes an unheard one is aloud', async () =>
     { sound: 'default', message: expect.stringContaining('14:41') },
   ]));
 
-test('an alert that is too late is not sent', async () =>
-  expect(await afterOutage([{ gate: 'B2' }], ms('14:00') + HOUR)).toEqual([]));
+test.each([
+  ['a gate that goes A5 → B2 → blank → B2 is one alert', [{ gate: 'B2' }, { gate: null }, { gate: 'B2' }], 1],
+  ['a gate that goes A5 → B2 → A5 is none', [{ gate: 'B2' }, { gate: 'A5' }], 0],
+  ['the gate of a flight that has left is none', [{ gate: 'B2' }, { status: 'departed' }], 0],
+])('after an outage, %s', async (_, edits, count) =>
+  expect((await afterOutage(edits)).map(({ data }) => data.body.headline)).toEqual(
+    Array(count).fill('Gate changed: A5 → B2.'),
+  ),
+);
+
+test('a cancellation that is hours past is not sent', async () =>
+  expect(await afterOutage([{ status: 'cancelled' }], ms('14:00') + 2 * HOUR)).toEqual([]));
 
 test('unfollowing drops what was owed', async () => {
   const { gateway, server, change } = await setUp();

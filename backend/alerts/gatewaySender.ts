@@ -1,12 +1,12 @@
 import type { Clock } from '@gyd/domain/time';
 import * as z from 'zod/mini';
 import { request } from '../core/download';
-import { LIMITS } from '../core/limits';
 import { withDeadline } from '../core/loop';
-import { alertNotification } from './gatewayPayload';
-import type { PushSender, Refusal } from './sender';
+import { activityNotification, alertNotification } from './gatewayPayload';
+import { type Delivery, kindOfToken, type PushSender, type Refusal } from './sender';
 
 const replySchema = z.object({
+  error: z.optional(z.unknown()),
   counts: z.optional(z.number()),
   logs: z.nullish(
     z.array(
@@ -25,8 +25,7 @@ const DEAD_TOKEN = /unregistered|not.?registered|ExpiredToken|requested entity w
 
 /** Unless `log.hide_token` is off, gorush reports a token with its ends starred out. */
 const isReportedAs = (token: string, reported: string) =>
-  token.length === reported.length &&
-  [...reported].every((character, index) => character === '*' || character === token[index]);
+  token.length === reported.length && token.startsWith(reported.replaceAll('*', ''), reported.search(/[^*]|$/));
 
 /** The gateway's words may quote a token, and they go to our log. */
 const withoutTokens = (text: string) => text.replace(/[\w:*-]{32,}/g, '…').slice(0, 200);
@@ -37,53 +36,61 @@ function pushAddress(gatewayUrl: string): string {
   return url.href;
 }
 
-/** Posts phone tokens to a gateway that the operator hosts, in the format of gorush. */
-export const gatewaySender = (gatewayUrl: string, appId: string, clock: Clock): PushSender => ({
-  async send(deliveries, stopped) {
-    const batches = deliveries.flatMap((delivery) =>
-      (['ios', 'android'] as const).flatMap((platform) => {
-        const tokens = delivery.tokens
-          .filter((token) => token.startsWith(`${platform}:`))
-          .map((token) => token.slice(platform.length + 1));
-        return tokens.length > 0 ? [{ delivery, platform, tokens }] : [];
-      }),
-    );
-    const notifications = batches.map(({ delivery, platform, tokens }, index) => ({
-      notif_id: String(index),
-      ...alertNotification(platform, tokens, delivery, appId, clock()),
-    }));
+export interface Gateway {
+  url: string;
+  appId: string;
+  clock: Clock;
+  /** How long to wait for an answer. */
+  patience: number;
+}
 
-    const { data: reply } = await withDeadline(LIMITS.readTimeout, stopped, async (signal) => {
-      const body = JSON.stringify({ notifications });
-      const response = await request(pushAddress(gatewayUrl), {
-        method: 'POST',
-        headers: { 'content-type': 'application/json' },
-        body,
-        signal,
-      });
-      return replySchema.safeParse(await response.json().catch(() => null));
+const bare = (token: string) => token.slice(token.indexOf(':') + 1);
+
+function notificationFor({ push, tokens }: Delivery, { appId, clock }: Gateway) {
+  if ('glance' in push) return activityNotification(tokens.map(bare), push.glance, appId, clock());
+  const platform = kindOfToken(tokens[0] ?? '') === 'ios' ? 'ios' : 'android';
+  return alertNotification(platform, tokens.map(bare), push, appId, clock());
+}
+
+/** Makes one request, and gives the gateway's answer as it came. */
+export function postToGateway(gateway: Gateway, deliveries: Delivery[]): Promise<unknown> {
+  const notifications = deliveries.map((delivery, index) => ({
+    notif_id: String(index),
+    ...notificationFor(delivery, gateway),
+  }));
+  return withDeadline(gateway.patience, null, async (signal) => {
+    const response = await request(pushAddress(gateway.url), {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ notifications }),
+      signal,
     });
-    if (!reply) throw new Error('the gateway did not answer as gorush does');
-    if (reply.counts === 0) throw new Error('the gateway took no token: is the platform enabled in its settings?');
+    return response.json().catch(() => null);
+  });
+}
 
-    return (reply.logs ?? [])
-      .filter(({ type }) => type === 'failed-push')
-      .flatMap(({ notif_id: index, token: reported, error = '' }) =>
-        batches
-          .filter((_, position) => index === undefined || index === String(position))
-          .flatMap(({ delivery, platform, tokens }): Refusal[] => {
-            // A failure with no token is the whole notification's.
-            const refused = tokens.includes(reported)
-              ? [reported]
-              : tokens.filter((token) => reported === '' || isReportedAs(token, reported));
-            const isDead = refused.length === 1 && reported !== '' && DEAD_TOKEN.test(error);
-            return refused.map((token) => ({
-              delivery,
-              token: `${platform}:${token}`,
-              reason: withoutTokens(error),
-              isDead,
-            }));
-          }),
-      );
-  },
+/** The tokens that an answer refuses. Throws unless it shows that the gateway took them all. */
+export function refusalsIn(answer: unknown, deliveries: Delivery[]): Refusal[] {
+  const { data: reply } = replySchema.safeParse(answer);
+  if (reply?.error)
+    throw new Error(`the gateway answered with an error: ${withoutTokens(JSON.stringify(reply.error))}`);
+  if (reply?.counts === undefined) throw new Error('the gateway did not answer as gorush does');
+  // Some releases of gorush count an iOS topic as one more, so only too few is a fault.
+  if (reply.counts < deliveries.reduce((sum, { tokens }) => sum + tokens.length, 0))
+    throw new Error('the gateway took fewer tokens than were sent: is the platform enabled in its settings?');
+
+  return (reply.logs ?? [])
+    .filter(({ type }) => type === 'failed-push')
+    .flatMap(({ notif_id: index, token: reported, error = '' }) => {
+      const tokens = deliveries.flatMap((it, position) => (!index || index === String(position) ? it.tokens : []));
+      // A failure with no token is the whole notification's.
+      const refused = tokens.filter((token) => reported === '' || isReportedAs(bare(token), reported));
+      const isDead = refused.length === 1 && reported !== '' && DEAD_TOKEN.test(error);
+      return refused.map((token) => ({ token, reason: withoutTokens(error), isDead }));
+    });
+}
+
+/** Posts phone tokens to a gateway that the operator hosts, in the format of gorush. */
+export const gatewaySender = (gateway: Gateway): PushSender => ({
+  send: async (deliveries) => refusalsIn(await postToGateway(gateway, deliveries), deliveries),
 });

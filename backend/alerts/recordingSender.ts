@@ -5,11 +5,13 @@ import { LIMITS } from '../core/limits';
 import type { Database } from '../core/tables';
 import type { PushSender } from './sender';
 
-/** Records messages instead of sending them. Recording one twice keeps one. */
+/** Records alerts instead of sending them. Recording one twice keeps one. */
 export const recordingSender = (db: Database): PushSender => ({
   async send(deliveries) {
     await db.transaction().execute(async (tx) => {
-      for (const { message, tokens } of deliveries) {
+      for (const { push, tokens } of deliveries) {
+        if (!('message' in push)) continue;
+        const { message } = push;
         await sql`
           insert into recorded_messages (token, alert_id, at, message)
           select token, ${message.id}, ${toMs(message.at)}, ${JSON.stringify(message)} from devices where token in (${sql.join(tokens)})
@@ -37,4 +39,8 @@ export async function recordedMessages(db: Database, token: string): Promise<Ale
     .orderBy('seq')
     .execute();
   return rows.map(({ message }) => JSON.parse(message) as AlertMessage);
+}
+
+export async function deleteMessagesBefore(db: Database, time: number): Promise<void> {
+  await db.deleteFrom('recorded_messages').where('at', '<', time).execute();
 }

@@ -1,15 +1,22 @@
 import type { AlertMessage } from '@gyd/domain/alerts/alert';
+import type { FlightGlance } from '@gyd/domain/glance/card';
 
-/** One message for everyone who is owed it in one language. */
+/** An alert, or a live activity's new card. */
+export type Push =
+  | {
+      message: AlertMessage;
+      /** After this it is no use to anyone, and a phone that comes online should not get it. */
+      expiresAt: number;
+    }
+  | { glance: FlightGlance & { isRenewal: boolean } };
+
+/** One push for everyone who is due it in the same words. */
 export interface Delivery {
-  message: AlertMessage;
+  push: Push;
   tokens: string[];
-  /** After this it is no use to anyone, and a phone that comes online should not get it. */
-  expiresAt: number;
 }
 
 export interface Refusal {
-  delivery: Delivery;
   token: string;
   reason: string;
   /** The token will never work again. */
@@ -18,9 +25,13 @@ export interface Refusal {
 
 /** The server's counterpart of the app's PushService. */
 export interface PushSender {
-  /** Resolves with the tokens that were refused; rejects when nothing can be counted as sent. */
-  send(deliveries: Delivery[], signal: AbortSignal): Promise<Refusal[]>;
+  /** Takes tokens of one kind, each once. Resolves with those refused; rejects when nothing can be counted as sent. */
+  send(deliveries: Delivery[]): Promise<Refusal[]>;
 }
 
-/** The most deliveries, and tokens in each, that one `send` is given. They are gorush's limits. */
-export const SEND_LIMITS = { deliveries: 50, tokens: 500 };
+/** What one `send` is given at most. gorush takes 100 notifications a request, and 500 tokens in each. */
+export const SEND_LIMITS = { deliveries: 100, tokensEach: 500, tokens: 2000 };
+
+export type TokenKind = 'ios' | 'android' | 'activity' | 'local';
+
+export const kindOfToken = (token: string) => token.slice(0, token.indexOf(':')) as TokenKind;

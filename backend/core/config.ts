@@ -36,6 +36,7 @@ const settingsSchema = z.partial(
     DATA_DIR: z.string(),
     DATABASE_URL: checked((text) => /^postgres(ql)?:\/\//.test(text), 'a postgres:// URL'),
     PUSH_GATEWAY_URL: checked(isUrl, 'an http(s) URL'),
+    PUSH_GATEWAY_TIMEOUT_SECONDS: numberFrom(0.05, 300, false),
     APP_ID: checked((text) => /^[\w.-]+$/.test(text), 'the app’s bundle id'),
     PRIVACY_CONTACT: z.string(),
     WRITE_LIMIT_PER_MINUTE: numberFrom(1, 1_000_000_000, true),
@@ -66,6 +67,8 @@ export function readConfig(env: Record<string, string | undefined>) {
     dataDir: settings.DATA_DIR ?? './data',
     databaseUrl: settings.DATABASE_URL,
     gatewayUrl: settings.PUSH_GATEWAY_URL,
+    // gorush answers only once Apple and Google have, and a request given up on may still be delivered.
+    gatewayPatience: (settings.PUSH_GATEWAY_TIMEOUT_SECONDS ?? 60) * SECOND,
     appId: settings.APP_ID ?? DEFAULT_APP_ID,
     privacyContact: settings.PRIVACY_CONTACT,
     writesPerMinute: settings.WRITE_LIMIT_PER_MINUTE ?? 600,

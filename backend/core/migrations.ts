@@ -1,4 +1,5 @@
 import type { CreateTableBuilder, Kysely, Migration } from 'kysely';
+import { toldMigration } from './toldMigration';
 
 type Table = CreateTableBuilder<string, string>;
 type Columns = Record<string, 'text' | 'text?' | 'integer' | 'bigint' | 'bigint?'>;
@@ -76,5 +77,6 @@ export function migrations(dialect: 'sqlite' | 'postgres'): Record<string, Migra
         await index('recorded_messages', 'at').execute();
       },
     },
+    '002_what_followers_were_told': toldMigration,
   };
 }

@@ -1,4 +1,3 @@
-import type { AlertKind } from '@gyd/domain/alerts/alert';
 import type { HistoryEntry } from '@gyd/domain/flights/flight';
 import type { Language } from '@gyd/domain/language';
 import type { Generated, Kysely } from 'kysely';
@@ -11,19 +10,10 @@ export type Scope = 'demo' | 'sample' | 'live';
 
 /** Times are milliseconds since the epoch. */
 export interface Tables {
-  readings: {
-    scope: Scope;
-    /** A hash of the FEED setting that last wrote this scope. */
-    feed: string;
-    /** Goes up with every commit that changes a flight. */
-    revision: number;
-    polled_at: number;
-    read_at: number;
-    changed_at: number;
-    generated_at: number | null;
-    rows_skipped: number;
-  };
-  flights: { scope: Scope; id: string; record: string };
+  /** `status` is a SourceStatus in JSON. */
+  sources: { scope: Scope; revision: number; status: string };
+  /** `record` is a StoredFlight in JSON. */
+  flights: { scope: Scope; id: string; news_revision: number; record: string };
   history: {
     seq: Generated<number>;
     scope: Scope;
@@ -34,19 +24,19 @@ export interface Tables {
     to_value: string | null;
   };
   devices: { token: string; language: Language; app_version: string; updated_at: number };
-  /** `scope` is null for a follow made before the source's first read. */
-  follows: { token: string; flight_id: string; scope: Scope | null };
-  owed_alerts: {
+  follows: {
     token: string;
     flight_id: string;
-    kind: AlertKind;
-    scope: Scope;
-    alert_id: string;
-    from_value: string | null;
-    quiet: number;
-    at: number;
-    attempts: number;
-    due_at: number;
+    /** Null for a follow made before the source's first read. */
+    scope: Scope | null;
+    /** What this follower has been told, in JSON. Null until there is a first word. */
+    told: Generated<string | null>;
+    /** Nothing is owed while this is the flight's `news_revision`. */
+    told_revision: Generated<number>;
+    /** Failed sends in a row. */
+    attempts: Generated<number>;
+    /** When to try again, or to look at a live activity again. */
+    due_at: Generated<number | null>;
   };
   recorded_messages: { seq: Generated<number>; token: string; alert_id: string; at: number; message: string };
 }

@@ -1,18 +1,25 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Registration } from '@gyd/domain/api/routes';
+import type { Insertable } from 'kysely';
+import { kindOfToken } from '../alerts/sender';
 import { inChunks } from '../core/database';
-import type { Database, Scope } from '../core/tables';
+import type { Database, Scope, Tables } from '../core/tables';
 
-/** Replaces a device's registration. Alerts still owed for the flights that it keeps are untouched. */
+/** A flight to follow, and what its follower knows of it at the start. */
+export type NewFollow = Pick<Insertable<Tables['follows']>, 'flight_id' | 'told' | 'told_revision'>;
+
+/** Replaces a device's registration. What it has been told of the flights that it keeps is untouched. */
 export async function saveDevice(
   db: Database,
   token: string,
-  registration: Registration,
+  { language, appVersion }: Registration,
+  follows: NewFollow[],
   scope: Scope | null,
   now: number,
 ): Promise<void> {
-  const device = { language: registration.language, app_version: registration.appVersion, updated_at: now };
-  const flightIds = [...new Set(registration.flightIds)];
+  const device = { language, app_version: appVersion, updated_at: now };
+  // An activity starts afresh, so that it gets its card at once, and in a new language.
+  const kept = kindOfToken(token) === 'activity' ? [''] : follows.map((follow) => follow.flight_id);
   await db.transaction().execute(async (tx) => {
     // This also locks the device's row, so that two writes for one token take turns.
     await tx
@@ -20,29 +27,43 @@ export async function saveDevice(
       .values({ token, ...device })
       .onConflict((conflict) => conflict.column('token').doUpdateSet(device))
       .execute();
-    await tx.deleteFrom('follows').where('token', '=', token).execute();
+    await tx
+      .deleteFrom('follows')
+      .where('token', '=', token)
+      .where((row) => row.or([row('flight_id', 'not in', kept), row('scope', '!=', scope)]))
+      .execute();
     await tx
       .insertInto('follows')
-      .values(flightIds.map((id) => ({ token, flight_id: id, scope })))
+      .values(follows.map((follow) => ({ token, scope, ...follow })))
+      .onConflict((conflict) => conflict.doNothing())
       .execute();
-    await tx.deleteFrom('owed_alerts').where('token', '=', token).where('flight_id', 'not in', flightIds).execute();
   });
+}
+
+/** A twin's followers follow the flight that it turned out to be, and keep what they were told. */
+export async function moveFollows(tx: Database, from: string, to: string): Promise<void> {
+  await tx
+    .deleteFrom('follows')
+    .where('flight_id', '=', from)
+    .where('token', 'in', tx.selectFrom('follows').select('token').where('flight_id', '=', to))
+    .execute();
+  await tx.updateTable('follows').set({ flight_id: to, told_revision: 0 }).where('flight_id', '=', from).execute();
 }
 
 async function deleteTraces(tx: Database, tokens: string[]) {
   if (tokens.length === 0) return;
-  for (const table of ['follows', 'owed_alerts', 'recorded_messages'] as const)
+  for (const table of ['follows', 'recorded_messages'] as const)
     await tx.deleteFrom(table).where('token', 'in', tokens).execute();
 }
 
-/** Deletes all that is stored under these tokens. */
+/** Deletes all that is stored under these tokens, within the caller's transaction. */
+export async function deleteDevicesIn(tx: Database, tokens: string[]): Promise<void> {
+  await tx.deleteFrom('devices').where('token', 'in', tokens).execute();
+  await deleteTraces(tx, tokens);
+}
+
 export async function deleteDevices(db: Database, allTokens: string[]): Promise<void> {
-  for (const tokens of inChunks(allTokens)) {
-    await db.transaction().execute(async (tx) => {
-      await tx.deleteFrom('devices').where('token', 'in', tokens).execute();
-      await deleteTraces(tx, tokens);
-    });
-  }
+  for (const tokens of inChunks(allTokens)) await db.transaction().execute((tx) => deleteDevicesIn(tx, tokens));
 }
 
 /** Ends every follow of these flights, and deletes the registrations left with none. A batch at a time, so that requests get a turn. */

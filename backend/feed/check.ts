@@ -9,7 +9,7 @@ import { LIMITS } from '../core/limits';
 import { messageOf } from '../core/log';
 import { withDeadline } from '../core/loop';
 import { parseJsonFeed } from './jsonFeed';
-import { usableRows } from './judge';
+import { usableRows } from './plausibility';
 import { readBoardPage } from './official/boardPage';
 import { SITE } from './official/site';
 import { officialSource } from './official/source';
@@ -36,7 +36,7 @@ async function readOfficial(print: Print): Promise<Snapshot> {
   await inTime(source.read);
   print(`Reading the pages of the next ${SAMPLE_PAGES} flights for gates and desks…`);
   for (let page = 0; page < SAMPLE_PAGES; page++) {
-    await inTime(source.tend).catch((error: unknown) => print(`A flight’s page failed: ${messageOf(error)}`));
+    await inTime(source.readNextPage).catch((error: unknown) => print(`A flight’s page failed: ${messageOf(error)}`));
     await sleep(4.1 * SECOND);
   }
   return inTime(source.read);

@@ -95,7 +95,8 @@ test('no row is merged away, and reading the same rows in any order changes noth
       rows: readRows(raw).rows,
       demo: false,
       readAt: ms('09:00'),
-      previousReadAt: ms('09:00'),
+      previousReadAt: { dep: ms('09:00'), arr: ms('09:00') },
+      revision: 1,
       unconfirmedAfter: 1,
     });
   const withShuffle = rows.chain((raw) =>
@@ -107,7 +108,7 @@ test('no row is merged away, and reading the same rows in any order changes noth
       const known = new Map(records.map((record) => [record.flight.id, record]));
       expect(known.size).toBe(raw.length);
       expect(read(new Map(), shuffled).records).toEqual(records);
-      expect(read(known, shuffled)).toMatchObject({ records: [], history: [], alerts: [] });
+      expect(read(known, shuffled)).toMatchObject({ records: [], history: [], merged: [] });
     }),
     { numRuns: 1000 },
   );

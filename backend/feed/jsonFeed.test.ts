@@ -67,24 +67,42 @@ test.each([
   expect((await read(JSON.stringify({ demo, flights: [clean] }))).scope).toBe(scope),
 );
 
-test('a bad row is skipped with its reason, and the others stand', () => {
+test('only a bad number, direction or scheduled time costs a row', () => {
   const { rows, skipped } = readRows([
     null,
     row('??'),
-    row('J2 1', { revised: '01/06/2025 14:40' }),
+    row('J2 1', { scheduled: '01/06/2025 14:40' }),
     row('J2 2', { direction: 'up' }),
-    row('J2 3', { gate: 'x'.repeat(101) }),
-    row('J2 4'),
+    row('J2 3', { gate: 'x'.repeat(101), revised: 'soon', actual: [], terminal: {}, status: true, cityCode: '$$' }),
   ]);
-  expect(rows.map(({ number }) => number)).toEqual(['J2 4']);
+  expect(rows).toMatchObject([{ number: 'J2 3', gate: null, revised: null, terminal: null, status: 'unknown' }]);
   expect(skipped).toEqual([
     'row 1: it is not an object',
     'row 2: number is missing',
-    'row 3: revised "01/06/2025 14:40" is not a time such as 2025-06-01T14:00:00+04:00',
+    'row 3: scheduled "01/06/2025 14:40" is not a time such as 2025-06-01T14:00:00+04:00',
     'row 4: direction "up" is not dep or arr',
-    'row 5: gate is longer than 100 characters',
   ]);
 });
+
+test.each([
+  ['Final call', 'boarding'],
+  ['LAST CALL', 'boarding'],
+  ['Estimated', 'scheduled'],
+  ['Estimated 14:20', 'scheduled'],
+  ['At gate', 'scheduled', 'arrived'],
+  ['Посадка', 'boarding', 'landed'],
+  ['Отменен', 'cancelled'],
+  ['Отменён', 'cancelled'],
+  ['Задержан', 'delayed'],
+  ['Ləğv edildi', 'cancelled'],
+  ['LƏĞV EDİLDİ', 'cancelled'],
+  ['gate_closed', 'gate_closed'],
+])('the status %s is understood', (status, forDeparture, forArrival = forDeparture) =>
+  expect(readRows(['dep', 'arr'].map((direction) => row('J2 1', { status, direction }))).rows).toMatchObject([
+    { status: forDeparture },
+    { status: forArrival },
+  ]),
+);
 
 test('what our tables lack shows under the feed’s name, else its code', () => {
   const { rows, doubts } = readRows([
@@ -92,7 +110,7 @@ test('what our tables lack shows under the feed’s name, else its code', () => 
     row('WS 1', { cityCode: 'YYC', position: { lat: 400 } }),
   ]);
   expect(rows).toMatchObject([
-    { airlineName: 'Air Canada', cityNames: { ru: 'Montreal' }, status: 'unknown' },
+    { airlineName: 'Air Canada', cityNames: { ru: 'Montreal' }, cityPosition: { lat: expect.closeTo(45.5, 0) } },
     { airlineName: 'WS', cityNames: { en: 'YYC' }, position: null },
   ]);
   expect(doubts).toHaveLength(2);

@@ -1,14 +1,23 @@
 import { toMs } from '@gyd/domain/time';
 import { download } from '../core/download';
+import { LIMITS } from '../core/limits';
 import { messageOf } from '../core/log';
 import { readRows } from './rows';
 import type { Snapshot, Source } from './source';
 import { fieldsOf, isRecord, readText, readTime } from './values';
 
+/** Parsing takes many times a text's size where its values are tiny, so they are counted first. */
+function refuseTooManyValues(text: string): void {
+  const opener = /[[{,]/g;
+  for (let values = 0; opener.test(text); values++)
+    if (values > LIMITS.feedValues) throw new Error(`the feed holds over ${LIMITS.feedValues} values`);
+}
+
 function parseJson(text: string): unknown {
   if (text.trim() === '') throw new Error('the feed is empty');
   if (text.trimStart().startsWith('<')) throw new Error('the feed is an HTML page, not JSON');
   if (text.includes('\uFFFD')) throw new Error('the feed is not UTF-8 text; save it as UTF-8');
+  refuseTooManyValues(text);
   try {
     return JSON.parse(text);
   } catch (error) {

@@ -1,24 +1,57 @@
 import type { Flight } from '@gyd/domain/flights/flight';
+import { numberKey } from '@gyd/domain/flights/number';
+import { outcomeOf } from '@gyd/domain/flights/phase';
+import { cityOf, isSameCity } from '@gyd/domain/flights/sameness';
 import { compareText } from '@gyd/domain/text';
 import { HOUR, toMs } from '@gyd/domain/time';
+import { groupBy } from '../core/groups';
 import { matchKeys } from './rows';
 import type { FeedRow } from './source';
 
-const SAME_FLIGHT_WITHIN = 6 * HOUR;
+export const SAME_FLIGHT_WITHIN = 6 * HOUR;
+const RETIMED_WITHIN = 18 * HOUR;
 const TIE_BREAKERS = ['number', 'gate', 'terminal', 'terminalHall', 'revised', 'actual', 'checkInDesk'] as const;
 
-interface Pair {
-  row: FeedRow;
-  flight: Flight;
-  /** How unlike they are, weightiest difference first. */
-  distance: number[];
+type Listed = Omit<FeedRow, 'unread'>;
+type Pair = [FeedRow, Flight];
+
+export const timeApart = (a: Listed, b: Listed): number => Math.abs(toMs(a.scheduled) - toMs(b.scheduled));
+
+function indexBy<T>(items: Iterable<T>, keyOf: (item: T) => string): (key: string) => T[] {
+  const groups = groupBy(items, keyOf);
+  return (key) => groups.get(key) ?? [];
 }
 
-const cityOf = (flight: FeedRow) => flight.cityCode || flight.cityNames.en;
+const ownKey = ({ direction, number }: Listed) => `${direction} ${numberKey(number)}`;
+/** J2 075D is J2 075, delayed into another day. */
+const keyWithoutSuffix = (listed: Listed) => ownKey(listed).replace(/[A-Z]$/, '');
 
-const distanceBetween = (row: FeedRow, flight: Flight, apart: number): number[] => [
-  Number(cityOf(row) !== cityOf(flight)),
-  apart,
+/** Gives a function that finds, among these flights, those of one number, direction and city within 18 hours. */
+export function lookAlikesAmong(flights: Iterable<Flight>): (listed: Listed) => Flight[] {
+  const withKey = indexBy(flights, keyWithoutSuffix);
+  return (listed) =>
+    withKey(keyWithoutSuffix(listed)).filter(
+      (flight) => isSameCity(cityOf(flight), cityOf(listed)) && timeApart(flight, listed) <= RETIMED_WITHIN,
+    );
+}
+
+/** Two flights may carry the same partner's code-share, so one side's own number has to be involved. */
+function pairsByNumber(rows: FeedRow[], flights: Flight[]): Pair[] {
+  const [rowsWith, flightsWith] = [indexBy(rows, ownKey), indexBy(flights, ownKey)];
+  return [
+    ...rows.flatMap((row) => matchKeys(row).flatMap((key) => flightsWith(key).map((flight): Pair => [row, flight]))),
+    ...flights.flatMap((flight) =>
+      matchKeys(flight)
+        .slice(1)
+        .flatMap((key) => rowsWith(key).map((row): Pair => [row, flight])),
+    ),
+  ].filter(([row, flight]) => timeApart(row, flight) <= SAME_FLIGHT_WITHIN);
+}
+
+/** How unlike they are, weightiest difference first. */
+const distanceBetween = (row: FeedRow, flight: Flight): number[] => [
+  Number(!isSameCity(cityOf(row), cityOf(flight))),
+  timeApart(row, flight),
   Number((row.status === 'cancelled') !== (flight.status === 'cancelled')),
   Number(row.status !== flight.status),
   TIE_BREAKERS.filter((field) => row[field] !== flight[field]).length,
@@ -31,41 +64,28 @@ export const compareRows = (a: FeedRow, b: FeedRow): number =>
   Number(a.status === 'cancelled') - Number(b.status === 'cancelled') ||
   compareText(JSON.stringify(a), JSON.stringify(b));
 
-const comparePairs = (a: Pair, b: Pair): number =>
-  a.distance.reduce((order, value, index) => order || value - (b.distance[index] ?? 0), 0) ||
-  compareText(a.flight.id, b.flight.id) ||
-  compareRows(a.row, b.row);
+const closestFirst = (pairs: Pair[]) =>
+  pairs
+    .map(([row, flight]) => ({ row, flight, distance: distanceBetween(row, flight) }))
+    .sort(
+      (a, b) =>
+        a.distance.reduce((order, value, index) => order || value - (b.distance[index] ?? 0), 0) ||
+        compareText(a.flight.id, b.flight.id) ||
+        compareRows(a.row, b.row),
+    );
 
-/** Pairs rows with the known flights that they are, closest pairs first. No flight takes two rows. */
-export function matchRows(rows: FeedRow[], known: Iterable<Flight>): Map<FeedRow, Flight> {
-  const byKey = new Map<string, { flight: Flight; time: number; isOwnNumber: boolean }[]>();
-  for (const flight of known) {
-    const time = toMs(flight.scheduled);
-    for (const [index, key] of matchKeys(flight).entries()) {
-      if (!byKey.has(key)) byKey.set(key, []);
-      byKey.get(key)?.push({ flight, time, isOwnNumber: index === 0 });
-    }
+/** The row of each known flight that has one, by the flight's id. No row serves two flights. */
+export function matchRows(rows: FeedRow[], flights: Flight[]): Map<string, FeedRow> {
+  const matches = new Map<string, FeedRow>();
+  const free = new Set(rows);
+  function take(pairs: Pair[]) {
+    for (const { row, flight } of closestFirst(pairs))
+      if (!matches.has(flight.id) && free.delete(row)) matches.set(flight.id, row);
   }
 
-  const pairs: Pair[] = [];
-  for (const row of rows) {
-    const rowTime = toMs(row.scheduled);
-    for (const [index, key] of matchKeys(row).entries()) {
-      for (const { flight, time, isOwnNumber } of byKey.get(key) ?? []) {
-        const apart = Math.abs(time - rowTime);
-        // Two flights may carry the same partner's code-share, so one side's own number has to be involved.
-        if ((index === 0 || isOwnNumber) && apart <= SAME_FLIGHT_WITHIN)
-          pairs.push({ row, flight, distance: distanceBetween(row, flight, apart) });
-      }
-    }
-  }
-
-  const matches = new Map<FeedRow, Flight>();
-  const taken = new Set<Flight>();
-  for (const { row, flight } of pairs.sort(comparePairs)) {
-    if (matches.has(row) || taken.has(flight)) continue;
-    matches.set(row, flight);
-    taken.add(flight);
-  }
+  take(pairsByNumber(rows, flights));
+  if (free.size === 0) return matches;
+  const retimedAs = lookAlikesAmong(flights.filter((it) => !matches.has(it.id) && outcomeOf(it) === 'pending'));
+  take([...free].flatMap((row) => retimedAs(row).map((flight): Pair => [row, flight])));
   return matches;
 }

@@ -1,93 +1,124 @@
-import { announce, type Change, firstAnnounced } from '@gyd/domain/alerts/announce';
-import type { Flight, HistoryEntry } from '@gyd/domain/flights/flight';
+import type { Direction, Flight, HistoryEntry } from '@gyd/domain/flights/flight';
 import { diffFlight } from '@gyd/domain/flights/history';
 import { makeFlightId } from '@gyd/domain/flights/id';
 import { outcomeOf } from '@gyd/domain/flights/phase';
-import { followEndsAt } from '@gyd/domain/flights/relevance';
 import { bakuDate, toIso } from '@gyd/domain/time';
 import { deepEqual } from 'fast-equals';
-import type { Tracked } from '../flights/state';
+import type { FlightRecord, StoredFlight } from '../flights/state';
 import { compareRows, matchRows } from './match';
-import { mergeRow, newFlight } from './merge';
+import { mergeRow, newRecord } from './merge';
 import type { FeedRow } from './source';
+import { findTwins } from './twins';
 
-export interface Read {
+/** What one read of the source listed. */
+export interface Listing {
   rows: FeedRow[];
   demo: boolean;
   readAt: number;
-  previousReadAt: number;
+  previousReadAt: Record<Direction, number>;
   /** How long a flight may be missing before it is marked. */
   unconfirmedAfter: number;
+  /** The revision that its changes will have. */
+  revision: number;
 }
 
 export interface Reconciled {
   /** Every record that differs from the stored one. */
-  records: Tracked[];
+  records: StoredFlight[];
+  /** Twins that go, each with the flight that it turned out to be. */
+  merged: { id: string; into: string }[];
   history: HistoryEntry[];
-  alerts: { flightId: string; change: Change }[];
   /** Whether the source said anything that it had not said before. */
   hasNews: boolean;
-  rowsMatched: number;
 }
+
+type Known = ReadonlyMap<string, StoredFlight>;
 
 const boardOf = ({ direction, scheduled }: Pick<Flight, 'direction' | 'scheduled'>) =>
   `${direction} ${bakuDate(scheduled)}`;
 
-function addNew(rows: FeedRow[], known: ReadonlyMap<string, Tracked>, demo: boolean): Tracked[] {
+function addNew(rows: FeedRow[], known: Known, { demo, readAt, revision }: Listing): FlightRecord[] {
   const given = new Set<string>();
   return rows.sort(compareRows).map((row) => {
     let id = makeFlightId(row);
     for (let ordinal = 2; known.has(id) || given.has(id); ordinal++) id = makeFlightId(row, ordinal);
     given.add(id);
-    const flight = newFlight(id, row, demo);
-    return { flight, announced: firstAnnounced(flight), missingSince: null };
+    return newRecord(id, row, demo, readAt, revision);
   });
 }
 
 /** A missing flight is kept as it was, and marked once it has stayed missing from a board that is otherwise listed. */
-function noteMissing(missing: Tracked[], { rows, readAt, previousReadAt, unconfirmedAfter }: Read): Tracked[] {
+function noteMissing(missing: FlightRecord[], { rows, readAt, previousReadAt, unconfirmedAfter }: Listing) {
   const expected = missing.filter(({ flight }) => outcomeOf(flight) === 'pending' && !flight.unconfirmedSince);
   const listedBoards = new Set(expected.length > 0 ? rows.map(boardOf) : []);
-  return expected.flatMap((tracked): Tracked[] => {
-    const { flight, missingSince } = tracked;
-    if (missingSince === null) return [{ ...tracked, missingSince: previousReadAt }];
+  return expected.flatMap((record): FlightRecord[] => {
+    const { flight, missingSince } = record;
+    if (missingSince === null) return [{ ...record, missingSince: previousReadAt[flight.direction] }];
     if (readAt - missingSince < unconfirmedAfter || !listedBoards.has(boardOf(flight))) return [];
-    return [{ ...tracked, flight: { ...flight, unconfirmedSince: toIso(missingSince) } }];
+    return [{ ...record, flight: { ...flight, unconfirmedSince: toIso(missingSince) } }];
   });
 }
 
+/** History passes over blanks: gate C9 → none → C1 is one entry. */
+const withoutBlanks = ({ flight, lastKnown: { building, ...signs } }: FlightRecord): Flight => ({
+  ...flight,
+  ...building,
+  ...signs,
+});
+
+function withRevisions(record: FlightRecord, before: StoredFlight | undefined, revision: number): StoredFlight {
+  const isSame = (ignored: Partial<Flight>) =>
+    before && deepEqual({ ...before.flight, ...ignored }, { ...record.flight, ...ignored });
+  return {
+    ...record,
+    revision: before && isSame({}) ? before.revision : revision,
+    newsRevision: before && isSame({ position: null }) ? before.newsRevision : revision,
+  };
+}
+
 /** Works out all that one read changes. It touches nothing. */
-export function reconcile(known: ReadonlyMap<string, Tracked>, read: Read): Reconciled {
+export function reconcile(known: Known, listing: Listing): Reconciled {
+  const { rows, readAt, revision } = listing;
   const matches = matchRows(
-    read.rows,
+    rows,
     [...known.values()].map(({ flight }) => flight),
   );
-  const records = addNew(
-    read.rows.filter((row) => !matches.has(row)),
+  const remaining = new Map<string, FlightRecord>(known);
+  const merged = findTwins(known, matches, revision).map(({ elder, younger, row }) => {
+    const [id, into] = [younger.flight.id, elder.flight.id];
+    matches.set(into, row);
+    remaining.set(into, { ...elder, formerIds: [...new Set([...elder.formerIds, ...younger.formerIds, id])] });
+    remaining.delete(id);
+    return { id, into };
+  });
+
+  const matched = new Set(matches.values());
+  const changed = addNew(
+    rows.filter((row) => !matched.has(row)),
     known,
-    read.demo,
+    listing,
   );
   const history: HistoryEntry[] = [];
-  const alerts: Reconciled['alerts'] = [];
-  const missing = new Map(known);
-  const at = toIso(read.readAt);
-
-  for (const [row, before] of matches) {
-    const tracked = known.get(before.id) as Tracked;
-    missing.delete(before.id);
-    const flight = mergeRow(before, row, tracked.announced.building);
-    if (tracked.missingSince === null && deepEqual(flight, before)) continue;
-    const { changes, announced } = announce(tracked.announced, flight);
-    records.push({ flight, announced, missingSince: null });
-    history.push(...diffFlight(before, flight, at));
-    if (read.readAt < followEndsAt(flight)) alerts.push(...changes.map((change) => ({ flightId: flight.id, change })));
+  const missing: FlightRecord[] = [];
+  for (const [id, before] of remaining) {
+    const row = matches.get(id);
+    if (!row) {
+      missing.push(before);
+      continue;
+    }
+    const after = mergeRow(before, row, { readAt, previousReadAt: listing.previousReadAt[row.direction] });
+    const stored = known.get(id);
+    if (deepEqual({ ...stored, ...after }, stored)) continue;
+    changed.push(after);
+    history.push(...diffFlight(withoutBlanks(before), withoutBlanks(after), toIso(readAt)));
   }
 
   return {
-    records: [...records, ...noteMissing([...missing.values()], read)],
+    records: [...changed, ...noteMissing(missing, listing)].map((record) =>
+      withRevisions(record, known.get(record.flight.id), revision),
+    ),
+    merged,
     history,
-    alerts,
-    hasNews: records.length > 0,
-    rowsMatched: matches.size,
+    hasNews: changed.length > 0,
   };
 }

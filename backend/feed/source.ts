@@ -1,20 +1,24 @@
 import type { Flight } from '@gyd/domain/flights/flight';
 import type { Scope } from '../core/tables';
 
+/** Parts of a row that a source may fail to give. */
+export type RowPart =
+  'city' | 'building' | 'revised' | 'actual' | 'gate' | 'checkInDesk' | 'checkInOpen' | 'boardingStart' | 'position';
+
 /** One flight as a source tells it, in our spelling. */
 export type FeedRow = Omit<
   Flight,
   'id' | 'firstScheduled' | 'finishedAt' | 'movedFrom' | 'movedAt' | 'formerGate' | 'unconfirmedSince' | 'demo'
 > & {
-  /** The source has yet to learn the gate and desk, so the known ones stand. */
-  gateUnread?: boolean;
+  /** The parts that were not understood or not fetched yet. They are blank here, and the known ones stand. */
+  unread: RowPart[];
 };
 
 export interface Rows {
   rows: FeedRow[];
   /** Why each unusable row was left out. */
   skipped: string[];
-  /** Words and optional values that were not understood in rows that stand. */
+  /** The values that were not understood in rows that stand, each with its flight. */
   doubts: string[];
 }
 
@@ -26,8 +30,8 @@ export interface Snapshot extends Rows {
 export interface Source {
   /** Shown by `/health`, so never an address. */
   name: 'demo' | 'official' | 'json';
-  /** Rejects, naming the cause, unless it has the whole board. */
-  read(signal: AbortSignal): Promise<Snapshot>;
-  /** Does one step of the work that the source keeps apart from its reads. */
-  tend?(signal: AbortSignal): Promise<void>;
+  /** Rejects, naming the cause, unless it has the whole board. `known` helps where a row can be read in two ways. */
+  read(signal: AbortSignal, known?: Flight[]): Promise<Snapshot>;
+  /** For a source that keeps gates on a page for each flight: reads the next such page that is due, if any. */
+  readNextPage?(signal: AbortSignal): Promise<void>;
 }

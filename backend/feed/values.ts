@@ -3,7 +3,7 @@ import { isBlank, latinCapitals } from '@gyd/domain/text';
 import { parseTime, toIso } from '@gyd/domain/time';
 import { LIMITS } from '../core/limits';
 
-/** A value that makes its row unusable. */
+/** A value that cannot be used. */
 export class BadValue extends Error {}
 
 export const quote = (value: unknown): string =>
@@ -49,8 +49,9 @@ const isoTime = readOnce((text) => {
   return time === null ? null : toIso(time);
 });
 
+/** "TBA" is not a blank here: it says that the time is open, where a blank says that it is the scheduled one. */
 export function readTime(value: unknown, name: string): string | null {
-  const text = readText(value, name);
+  const text = typeof value === 'string' && /^\s*tb[acd]/i.test(value) ? value.trim() : readText(value, name);
   const time = text && isoTime(text);
   if (text && !time) throw new BadValue(`${name} ${quote(text)} is not a time such as 2025-06-01T14:00:00+04:00`);
   return time;

@@ -3,84 +3,63 @@ import { HISTORY_LIMIT } from '@gyd/domain/flights/history';
 import { toIso, toMs } from '@gyd/domain/time';
 import { inChunks } from '../core/database';
 import type { Database, Scope } from '../core/tables';
-import type { Reading, Tracked } from './state';
+import type { SourceStatus, StoredFlight } from './state';
 
-const readings = (db: Database) =>
-  db
-    .selectFrom('readings')
-    .select([
-      'scope',
-      'feed',
-      'revision',
-      'polled_at as polledAt',
-      'read_at as readAt',
-      'changed_at as changedAt',
-      'generated_at as generatedAt',
-      'rows_skipped as rowsSkipped',
-    ]);
-
-export const readingOf = (db: Database, scope: Scope): Promise<Reading | undefined> =>
-  readings(db).where('scope', '=', scope).executeTakeFirst();
-
-export const latestReading = (db: Database, feed: string): Promise<Reading | undefined> =>
-  readings(db).where('feed', '=', feed).orderBy('polled_at', 'desc').executeTakeFirst();
+/** Every scope's status, the one last written first. */
+export async function loadStatuses(db: Database): Promise<SourceStatus[]> {
+  const rows = await db.selectFrom('sources').select('status').orderBy('revision', 'desc').execute();
+  return rows.map(({ status }) => JSON.parse(status) as SourceStatus);
+}
 
 /** Rejects unless the stored revision is the one that the caller started from, so that two pollers never both commit a change. */
-export async function saveReading(db: Database, reading: Reading, startedFrom: number | null): Promise<void> {
-  const { scope, feed, revision } = reading;
-  const row = {
-    scope,
-    feed,
-    revision,
-    polled_at: reading.polledAt,
-    read_at: reading.readAt,
-    changed_at: reading.changedAt,
-    generated_at: reading.generatedAt,
-    rows_skipped: reading.rowsSkipped,
-  };
+export async function saveStatus(db: Database, status: SourceStatus, startedFrom: number | null): Promise<void> {
+  const row = { scope: status.scope, revision: status.revision, status: JSON.stringify(status) };
   const saved = await db
-    .insertInto('readings')
+    .insertInto('sources')
     .values(row)
     .onConflict((conflict) =>
       conflict
         .column('scope')
         .doUpdateSet(row)
-        .where('readings.revision', '=', startedFrom ?? -1),
+        .where('sources.revision', '=', startedFrom ?? -1),
     )
     .returning('scope')
     .executeTakeFirst();
   if (!saved) throw new Error('another instance committed this read first');
 }
 
-export async function loadFlights(db: Database, scope: Scope): Promise<Map<string, Tracked>> {
+export async function loadFlights(db: Database, scope: Scope): Promise<Map<string, StoredFlight>> {
   const rows = await db.selectFrom('flights').select(['id', 'record']).where('scope', '=', scope).execute();
-  return new Map(rows.map(({ id, record }) => [id, JSON.parse(record) as Tracked]));
+  return new Map(rows.map(({ id, record }) => [id, JSON.parse(record) as StoredFlight]));
 }
 
-export async function saveFlights(db: Database, scope: Scope, records: Tracked[]): Promise<void> {
-  for (const chunk of inChunks(records)) {
+export async function saveFlights(db: Database, scope: Scope, flights: StoredFlight[]): Promise<void> {
+  for (const chunk of inChunks(flights)) {
+    const rows = chunk.map((stored) => ({
+      scope,
+      id: stored.flight.id,
+      news_revision: stored.newsRevision,
+      record: JSON.stringify(stored),
+    }));
     await db
       .insertInto('flights')
-      .values(chunk.map((record) => ({ scope, id: record.flight.id, record: JSON.stringify(record) })))
+      .values(rows)
       .onConflict((conflict) =>
-        conflict.columns(['scope', 'id']).doUpdateSet((row) => ({ record: row.ref('excluded.record') })),
+        conflict.columns(['scope', 'id']).doUpdateSet((row) => ({
+          news_revision: row.ref('excluded.news_revision'),
+          record: row.ref('excluded.record'),
+        })),
       )
       .execute();
   }
 }
 
-/** Deletes the flights named, or all of the scope's, with their history. */
-export async function clearFlights(db: Database, scope: Scope, ids?: string[]): Promise<void> {
-  await db
-    .deleteFrom('flights')
-    .where('scope', '=', scope)
-    .$if(Boolean(ids), (query) => query.where('id', 'in', ids ?? []))
-    .execute();
-  await db
-    .deleteFrom('history')
-    .where('scope', '=', scope)
-    .$if(Boolean(ids), (query) => query.where('flight_id', 'in', ids ?? []))
-    .execute();
+/** Deletes flights with their history. */
+export async function deleteFlights(db: Database, scope: Scope, allIds: string[]): Promise<void> {
+  for (const ids of inChunks(allIds)) {
+    await db.deleteFrom('flights').where('scope', '=', scope).where('id', 'in', ids).execute();
+    await db.deleteFrom('history').where('scope', '=', scope).where('flight_id', 'in', ids).execute();
+  }
 }
 
 export async function addHistory(db: Database, scope: Scope, entries: HistoryEntry[]): Promise<void> {

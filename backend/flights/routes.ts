@@ -1,55 +1,57 @@
-import { freshnessHeaders } from '@gyd/domain/api/freshness';
-import { bakuDate, type Clock, dateOfDay, readDay, toIso } from '@gyd/domain/time';
+import { type Freshness, freshnessHeaders } from '@gyd/domain/api/freshness';
+import type { Direction } from '@gyd/domain/flights/flight';
+import { parseFlightId } from '@gyd/domain/flights/id';
+import { bakuDate, type Clock, dateOfDay, readDay, SECOND } from '@gyd/domain/time';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { ApiError } from '../core/errors';
 import { serve } from '../core/http';
 import type { Database } from '../core/tables';
-import type { Airport } from './airport';
-import { asServed, boardBytes } from './boards';
+import { asServed, boardOf } from './boards';
+import type { FlightCache } from './cache';
+import { changeHolder, changesSince } from './changes';
+import { freshnessOf } from './freshness';
 import { historyOf } from './queries';
+import { sharedReply } from './sharedReplies';
 
 interface Parts {
   db: Database;
-  airport: Airport;
+  cache: FlightCache;
   clock: Clock;
   staleAfter: number;
 }
 
-const acceptsGzip = (header = '') => /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/.test(header);
+const freshnessLeft = ({ fetchedAt, staleAt }: Freshness, now: number) => ({
+  fetchedAt,
+  freshFor: Math.floor((staleAt - now) / SECOND),
+});
 
-export function flightRoutes(app: FastifyInstance, { db, airport, clock, staleAfter }: Parts): void {
-  /** The flights to answer from; the reply is told how fresh they are. */
-  function stateFor(reply: FastifyReply) {
-    const { state } = airport;
-    if (!state) throw new ApiError(503, 'source_unavailable', 'The flight source has not been read yet.');
-    const { readAt, scope, revision } = state.reading;
-    reply.headers(
-      freshnessHeaders(
-        { fetchedAt: toIso(readAt), staleAt: readAt + staleAfter, demo: scope !== 'live' },
-        revision,
-        clock(),
-      ),
-    );
+export function flightRoutes(app: FastifyInstance, { db, cache, clock, staleAfter }: Parts): void {
+  function currentState() {
+    if (!cache.state) throw new ApiError(503, 'source_unavailable', 'The flight source has not been read yet.');
+    return cache.state;
+  }
+
+  /** The flights to answer from; the reply is told how fresh those of its direction are. */
+  function stateFor(reply: FastifyReply, direction: Direction) {
+    const state = currentState();
+    reply.headers(freshnessHeaders(freshnessOf(state.status, direction, staleAfter), state.status.revision, clock()));
     return state;
   }
 
   function flightFor(id: string, reply: FastifyReply) {
-    const state = stateFor(reply);
-    const flight = state.flights.get(id)?.flight;
+    const state = stateFor(reply, parseFlightId(id)?.direction ?? 'dep');
+    const flight = cache.find(id)?.flight;
     if (!flight) throw new ApiError(404, 'unknown_flight', 'No flight has this id.');
     return { state, flight };
   }
 
-  serve(app, 'board', ({ params, reply }) => {
+  serve(app, 'board', ({ params: { direction, ...params }, reply }) => {
     const today = bakuDate(clock());
     const day = readDay(params.day, today);
     if (!day)
       throw new ApiError(400, 'day_out_of_range', `The board covers yesterday, today (${today}) and tomorrow in Baku.`);
-    const { plain, gzip } = boardBytes(stateFor(reply), dateOfDay(day, today), params.direction);
-    reply.header('vary', 'accept-encoding');
-    if (!acceptsGzip(reply.request.headers['accept-encoding'])) return plain;
-    reply.header('content-encoding', 'gzip');
-    return gzip;
+    const [state, date] = [stateFor(reply, direction), dateOfDay(day, today)];
+    return sharedReply(reply, state, `${date} ${direction}`, () => boardOf(state, date, direction));
   });
 
   serve(app, 'flight', ({ params, reply }) => {
@@ -57,7 +59,29 @@ export function flightRoutes(app: FastifyInstance, { db, airport, clock, staleAf
     return asServed(flight, state);
   });
 
-  serve(app, 'history', ({ params, reply }) =>
-    historyOf(db, flightFor(params.id, reply).state.reading.scope, params.id),
-  );
+  serve(app, 'history', ({ params, reply }) => {
+    const { flight, state } = flightFor(params.id, reply);
+    return historyOf(db, state.status.scope, flight.id);
+  });
+
+  const holdUntilNews = changeHolder(app, cache);
+
+  serve(app, 'changes', async ({ params, reply }) => {
+    const since = Number(params.since);
+    // The client may have heard from an instance that is a moment ahead of this one.
+    if (since > currentState().status.revision) await cache.reload();
+    const freshness = (direction: Direction) => freshnessOf(currentState().status, direction, staleAfter);
+    if (since === currentState().status.revision) {
+      const staleIn = [freshness('dep'), freshness('arr')].map(({ staleAt }) => staleAt - clock());
+      await holdUntilNews(reply, Math.min(...staleIn.filter((ms) => ms > 0)));
+    }
+
+    const [dep, arr, now] = [freshness('dep'), freshness('arr'), clock()];
+    const state = stateFor(reply, arr.staleAt < dep.staleAt ? 'arr' : 'dep');
+    const boards = { dep: freshnessLeft(dep, now), arr: freshnessLeft(arr, now) };
+    return sharedReply(reply, state, `${since} ${boards.dep.freshFor} ${boards.arr.freshFor}`, () => ({
+      ...changesSince(state, since),
+      boards,
+    }));
+  });
 }

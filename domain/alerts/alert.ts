@@ -4,14 +4,13 @@ import { timeSchema } from '../flights/flight';
 /** The kinds that a user can switch off. */
 export const SWITCHED_KINDS = ['gate', 'checkin', 'boarding', 'time', 'landed'] as const;
 
-export type AlertKind = SwitchedKind | 'terminal' | 'cancelled' | 'diverted' | 'reinstated';
 export type SwitchedKind = (typeof SWITCHED_KINDS)[number];
 export type AlertSwitches = Record<SwitchedKind, boolean>;
 
 export const alertMessageSchema = z.object({
   id: z.string(),
   at: timeSchema,
-  /** An AlertKind. A kind from a newer server is shown like any that has no switch. */
+  /** A kind from a newer server is shown like any that has no switch. */
   kind: z.string(),
   flightId: z.string(),
   title: z.string(),

@@ -20,10 +20,11 @@ const TRACKED: [HistoryEntry['field'], (flight: Flight) => string | null][] = [
 /** The most entries served or kept on a phone for one flight: the newest. */
 export const HISTORY_LIMIT = 500;
 
+/** A value that goes blank is no entry. */
 export const diffFlight = (before: Flight, after: Flight, at: string): HistoryEntry[] =>
   TRACKED.flatMap(([field, read]) => {
     const [from, to] = [read(before), read(after)];
-    return from === to ? [] : [{ flightId: after.id, at, field, from, to }];
+    return to === null || from === to ? [] : [{ flightId: after.id, at, field, from, to }];
   });
 
 /**

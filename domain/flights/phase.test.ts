@@ -38,7 +38,7 @@ test.each([
   ['arr', 'diverted', 'diverted'],
   ['dep', 'delayed', 'departed'],
   ['dep', 'gate_closed', 'departed'],
-  ['dep', 'boarding', 'boarding'],
+  ['dep', 'boarding', 'departed'],
 ])('with an actual time, a %s whose status is %s is %s', (direction, status, phase) =>
   expect(phaseOf(flight('J2 1', { direction, status, actual: at('14:15') }))).toBe(phase),
 );

@@ -33,9 +33,16 @@ export const plannedTime = (flight: Progress): string => flight.firstScheduled ?
 
 export const expectedTime = (flight: Progress): string => flight.revised ?? flight.scheduled;
 
-/** The delay rule. A schedule that was moved later is a delay like any other. */
+/** A schedule that was moved later is a delay like any other, and one moved earlier is the new promise. */
+const promisedAt = (flight: Progress) => Math.min(toMs(plannedTime(flight)), toMs(flight.scheduled));
+
+/** The source calls it delayed and has given no later time. */
+export const isDelayUntimed = (flight: Progress): boolean =>
+  flight.status === 'delayed' && toMs(expectedTime(flight)) <= promisedAt(flight);
+
+/** The delay rule. */
 function isLate(flight: Progress): boolean {
-  const lateFrom = Math.min(toMs(plannedTime(flight)), toMs(flight.scheduled)) + DELAY_THRESHOLD;
+  const lateFrom = promisedAt(flight) + DELAY_THRESHOLD;
   return flight.status === 'delayed' || [expectedTime(flight), flight.actual].some((it) => it && toMs(it) >= lateFrom);
 }
 
@@ -47,7 +54,7 @@ export function phaseOf(flight: Progress): Phase {
   if (flight.direction === 'arr') {
     // With "departed", an arrival's actual time may be that of its take-off.
     if (actual !== null && status !== 'departed') return 'landed';
-  } else if (isAirborne || (actual !== null && status !== 'checkin_open' && status !== 'boarding')) return 'departed';
+  } else if (isAirborne || actual !== null) return 'departed';
   if (flight.unconfirmedSince) return 'unconfirmed';
   if (isAirborne) return 'en_route';
   return (status === 'scheduled' || status === 'unknown') && isLate(flight) ? 'delayed' : status;

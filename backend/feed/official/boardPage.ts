@@ -1,16 +1,14 @@
-import type { Direction, FlightStatus } from '@gyd/domain/flights/flight';
+import type { Direction } from '@gyd/domain/flights/flight';
+import { parseFlightNumber } from '@gyd/domain/flights/number';
 import { foldTerminal } from '@gyd/domain/flights/terminal';
-import { foldText, isBlank } from '@gyd/domain/text';
-import { bakuDate, parseTime, timeNear, toIso } from '@gyd/domain/time';
+import { bakuDate, type Instant, parseTime, timeNear, toIso, toMs } from '@gyd/domain/time';
 import { readRows } from '../rows';
 import type { FeedRow, Rows } from '../source';
-import { attribute, elementsIn, parsePage, textOf } from './html';
-import { FLIGHT_LINK, MONTHS, ROW_TEXT, STATUS_WORDS, TERMINAL_TEXT } from './site';
+import { statusMeant } from '../statusWords';
+import { attribute, type Element, elementsIn, parsePage, textOf } from './html';
+import { FLIGHT_LINK, MONTHS, ROW_TEXT, STRUCK, TERMINAL_TEXT } from './site';
 
 const LONGEST_ROW = 300;
-const STATUS_BY_WORD = new Map(
-  STATUS_WORDS.flatMap(([words, status]) => words.map((word) => [foldText(word), status] as const)),
-);
 
 export interface BoardPage extends Rows {
   /** Each row's link, as the page writes it. */
@@ -35,46 +33,73 @@ function splitTerminal(rest: string): { terminal: string; statusText: string } {
   return { terminal: `${terminal} ${hall}`, statusText: words.join(' ') };
 }
 
-/** A known status, or the page's own words for the feed reader to count as unknown. */
-function statusOf(text: string, direction: Direction): FlightStatus | (string & {}) {
-  const status = isBlank(text) ? 'scheduled' : (STATUS_BY_WORD.get(foldText(text.replace(/\d\d?:\d\d/, ''))) ?? text);
-  return typeof status === 'string' ? status : status[direction];
+/** What tells which of two times is the scheduled one. */
+interface Hints {
+  /** The texts that the link strikes through. */
+  struck: string[];
+  /** A `scheduleKey` for each flight that has been read before. */
+  known: ReadonlySet<string>;
 }
 
-/** A link's text as a row in the JSON feed's form, or why it is not one. */
-export function readLinkText(text: string, direction: Direction, now: number): Record<string, unknown> | string {
+export const scheduleKey = (direction: Direction, number: string, scheduled: Instant): string =>
+  `${direction} ${parseFlightNumber(number)?.key} ${toMs(scheduled)}`;
+
+/** A link's text as a row in the JSON feed's form, or why it is not one. With no hint, the first time is scheduled. */
+export function readLinkText(
+  text: string,
+  direction: Direction,
+  now: number,
+  hints?: Hints,
+): Record<string, unknown> | string {
   const parts = text.length <= LONGEST_ROW ? ROW_TEXT.exec(text)?.groups : undefined;
   if (!parts) return 'it does not run time, date, city, flight number';
-  const scheduled = scheduledAt(parts.day ?? '', parts.month ?? '', parts.scheduled ?? '', now);
+  const onItsDay = (clock: string) => scheduledAt(parts.day ?? '', parts.month ?? '', clock, now);
+  const evidenceFor = (clock: string) =>
+    hints?.struck.includes(clock)
+      ? 2
+      : Number(hints?.known.has(scheduleKey(direction, parts.number ?? '', onItsDay(clock) ?? 0)) ?? 0);
+  const [scheduledClock = '', otherClock] = [parts.first, parts.second]
+    .filter((clock) => clock !== undefined)
+    .sort((a, b) => evidenceFor(b) - evidenceFor(a));
+  const scheduled = onItsDay(scheduledClock);
   if (scheduled === null) return 'its date or time is not understood';
-  const second = parts.second ? timeNear(parts.second, scheduled) : undefined;
-  if (second === null) return 'its second time is not understood';
+  const other = otherClock && timeNear(otherClock, scheduled);
   const { terminal, statusText } = splitTerminal(parts.rest ?? '');
-  const status = statusOf(statusText, direction);
-  const hasHappened = ['departed', 'landed', 'arrived'].includes(status);
+  const finished = direction === 'dep' ? ['departed', 'en_route'] : ['landed', 'arrived'];
   return {
     number: parts.number,
     direction,
     cityName: parts.city,
     scheduled: toIso(scheduled),
-    [hasHappened ? 'actual' : 'revised']: second && toIso(second),
+    [finished.includes(statusMeant(statusText, direction) ?? '') ? 'actual' : 'revised']: other
+      ? toIso(other)
+      : otherClock,
     terminal,
-    status,
+    status: statusText,
   };
 }
 
+const isStruck = (element: Element) =>
+  STRUCK.tags.includes(element.tagName) || STRUCK.look.test(attribute(element, 'style') + attribute(element, 'class'));
+
 /** Throws, naming the cause, for a page that is not understood. */
-export function readBoardPage(html: string, direction: Direction, now: number): BoardPage {
+export function readBoardPage(
+  html: string,
+  direction: Direction,
+  now: number,
+  known: Hints['known'] = new Set(),
+): BoardPage {
   const links = elementsIn(parsePage(html))
     .filter((element) => element.tagName === 'a' && FLIGHT_LINK.test(attribute(element, 'href')))
-    .map((element) => ({ href: attribute(element, 'href'), text: textOf(element) }));
+    .map((element) => ({ href: attribute(element, 'href'), text: textOf(element), element }));
   if (links.length === 0) throw new Error('the page has no link with ?flight= in its address');
 
   const page: BoardPage = { rows: [], skipped: [], doubts: [], links: new Map() };
   const [understood, refused] = [new Set<string>(), new Map<string, string>()];
   // A page may link to one flight twice: in a wide and a narrow layout, or from a "details" button.
-  for (const { href, text } of new Map(links.map((link) => [`${link.href} ${link.text}`, link])).values()) {
-    const raw = readLinkText(text, direction, now);
+  for (const { href, text, element } of new Map(links.map((link) => [`${link.href} ${link.text}`, link])).values()) {
+    const struck = elementsIn(element).filter(isStruck).map(textOf);
+    const raw = readLinkText(text, direction, now, { struck, known });
     const {
       rows: [row],
       skipped,

@@ -33,6 +33,13 @@ test.each([
     '14:00|01 Jun|Nowhere &lt;b&gt;|6E 1804|Terminal 1|Что-то новое',
     { cityCode: '', cityNames: { en: 'Nowhere <b>' }, status: 'unknown' },
   ],
+  ['14:00|01 Jun|Dubai|J2 10234|Terminal 1|Last call', { number: 'J2 10234', status: 'boarding' }],
+  ...['<s>14:00</s>', '<del>14:00</del>', '<span style="text-decoration: line-through">14:00</span>'].flatMap((old) =>
+    [`${old}|14:40`, `14:40|${old}`].map((times) => [
+      `${times}|01 Jun|Dubai|FZ 710|Terminal 1|-`,
+      { scheduled: at('14:00'), revised: at('14:40') },
+    ]),
+  ),
 ])('%s', (cells, expected) => expect(read(cells)).toMatchObject(expected));
 
 test('Посадка is boarding for a departure and landing for an arrival', () =>

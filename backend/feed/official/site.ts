@@ -1,4 +1,4 @@
-import type { Direction, FlightStatus } from '@gyd/domain/flights/flight';
+import type { Direction } from '@gyd/domain/flights/flight';
 
 // Everything that we assume of the airport's site is in this file. None of it has been checked against the site.
 
@@ -10,9 +10,12 @@ export const BOARD_PATHS: Record<Direction, string> = { dep: '/ru/flights/depart
 /** Each flight is a link to its own page. */
 export const FLIGHT_LINK = /[?&]flight=\d+(&|#|$)/;
 
-/** A link's text: scheduled time, perhaps a new time, day and month, city, number, then terminal and status. */
+/** A link's text: a time, perhaps a second one, day and month, city, number, then terminal and status. */
 export const ROW_TEXT =
-  /^(?<scheduled>\d\d?:\d\d)(?: (?<second>\d\d?:\d\d))? (?<day>\d\d?) (?<month>\p{L}{3,9})\.?,? (?<city>\D+?) (?<number>(?:[A-Z]{3}|[A-Z][A-Z\d]|\d[A-Z])[ -]?\d{1,4}[A-Z]?)(?: (?<rest>.*))?$/u;
+  /^(?<first>\d\d?:\d\d)(?: (?<second>\d\d?:\d\d))? (?<day>\d\d?) (?<month>\p{L}{3,9})\.?,? (?<city>\D+?) (?<number>(?:[A-Z]{3}|[A-Z][A-Z\d]|\d[A-Z])[ -]?\d{1,5}[A-Z]?)(?: (?<rest>.*))?$/u;
+
+/** How a page might strike the old time through: by a tag, or by an element's style or class. */
+export const STRUCK = { tags: ['s', 'del', 'strike'], look: /line-through|strike|crossed|\bold\b/i };
 
 /** The start of the rest, when it names a terminal. A hall may follow. */
 export const TERMINAL_TEXT = /^(?:(?:terminal|терминал) ?[\p{L}\d]+|[TТ][ -]?\d+|VIP|[-–—](?= ))/iu;
@@ -31,28 +34,6 @@ export const MONTHS = [
   'oct окт okt',
   'nov ноя noy',
   'dec дек dek',
-];
-
-export const STATUS_WORDS: [words: string[], status: FlightStatus | Record<Direction, FlightStatus>][] = [
-  // On record for the Russian pages.
-  [['Прибыл'], 'arrived'],
-  [['Отменен'], 'cancelled'],
-  [['Посадка'], { dep: 'boarding', arr: 'landed' }],
-  [['В пути'], { dep: 'departed', arr: 'en_route' }],
-  [['Ожидается'], 'scheduled'],
-  [['Вылетел'], { dep: 'departed', arr: 'en_route' }],
-  [['Задержан'], 'delayed'],
-  // Not on record, but with one meaning on any board.
-  [['Scheduled', 'Expected', 'On time', 'По расписанию'], 'scheduled'],
-  [['Check-in', 'Check-in open', 'Регистрация'], 'checkin_open'],
-  [['Boarding', 'Final call'], 'boarding'],
-  [['Gate closed', 'Выход закрыт', 'Посадка закончена'], 'gate_closed'],
-  [['Departed', 'En route'], { dep: 'departed', arr: 'en_route' }],
-  [['Delayed'], 'delayed'],
-  [['Cancelled', 'Canceled'], 'cancelled'],
-  [['Landed', 'Приземлился'], 'landed'],
-  [['Arrived'], 'arrived'],
-  [['Diverted', 'Перенаправлен'], 'diverted'],
 ];
 
 /** How a flight's own page might label its gate and desk. */

@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { SECOND } from '@gyd/domain/time';
 import { expect, test } from 'vitest';
-import { idOf, ms, row } from '../../../testing/flights';
+import { at, idOf, ms, row } from '../../../testing/flights';
 import { boardPage, flightPage } from '../../../testing/inventedSite';
 import { loopback, scratchFolder } from '../../../testing/scratch';
 import { feedFile } from '../../../testing/serverProcess';
@@ -80,6 +80,21 @@ test('a terminal move drops the old terminal’s gate until the page is read aga
   expect(await gate()).toBe('4');
 });
 
+test('a time that a link once showed alone stays the scheduled one, whichever comes first, across a restart', async () => {
+  const { site, server, after } = await startReading();
+  await after(30);
+  await server.register('local:a', [idOf('J2 075')]);
+  site.departures = boardPage(['12:40|12:00|01 Jun|Istanbul|J2 075|Terminal 1|Задержан']);
+  await after(30);
+  await server.restart();
+  await after(30);
+  expect(await server.get(`/flights/${idOf('J2 075')}`)).toMatchObject({
+    scheduled: at('12:00'),
+    revised: at('12:40'),
+  });
+  expect(await server.messages('local:a')).toMatchObject([{ headline: expect.stringMatching(/^Delayed 40 min/) }]);
+});
+
 test('Retry-After is obeyed, and other failures back off', async () => {
   const { site, server, after } = await startReading();
   const requestsIn = async (seconds) => ((site.requests = []), await after(seconds), site.requests.length);
@@ -101,10 +116,10 @@ test('a flight’s page that hangs never holds up the board', async () => {
   const asked = new Promise(
     (resolve) => (site.intercept = (request) => request.url.includes('?') && (resolve(), true)),
   );
-  const tending = source.tend(signal);
+  const reading = source.readNextPage(signal);
   await asked;
   expect((await source.read(signal)).rows).toHaveLength(4);
-  await tending;
+  await reading;
 });
 
 test('a link to another host is not followed', async () => {
@@ -137,7 +152,7 @@ test('feed:check tells what was understood, skipped, unknown and missing', async
     'Understood: 2',
     'J2 075 | Istanbul IST',
     '"nonsense": it does not run',
-    'status "Скоро" is unknown',
+    'status "Скоро" is not a known word',
     '  Atlantis',
     '  gate',
   ])

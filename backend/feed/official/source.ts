@@ -1,4 +1,4 @@
-import { DIRECTIONS } from '@gyd/domain/flights/flight';
+import { DIRECTIONS, type Flight } from '@gyd/domain/flights/flight';
 import { expectedTime, outcomeOf } from '@gyd/domain/flights/phase';
 import { type Clock, HOUR, MINUTE, SECOND, toIso, toMs } from '@gyd/domain/time';
 import { download, HttpError } from '../../core/download';
@@ -6,7 +6,7 @@ import { LIMITS } from '../../core/limits';
 import { messageOf } from '../../core/log';
 import { backOff, withDeadline } from '../../core/loop';
 import type { FeedRow, Snapshot, Source } from '../source';
-import { readBoardPage } from './boardPage';
+import { readBoardPage, scheduleKey } from './boardPage';
 import { readFlightPage, type Signs } from './flightPage';
 import { BOARD_PATHS } from './site';
 
@@ -37,12 +37,13 @@ export function officialSource(site: string, clock: Clock): Required<Source> {
   const boards = { failures: 0, resumeAt: 0, cause: '', isReading: false };
   const flights = { failures: 0, resumeAt: 0, request: new AbortController() };
 
-  async function readBoards(signal: AbortSignal): Promise<Snapshot> {
+  async function readBoards(signal: AbortSignal, known: Flight[]): Promise<Snapshot> {
+    const schedules = new Set(known.map((it) => scheduleKey(it.direction, it.number, it.scheduled)));
     const snapshot: Snapshot = { rows: [], skipped: [], doubts: [], scope: 'live', generatedAt: null };
     const listed = new Map<string, FlightPage>();
     for (const direction of DIRECTIONS) {
       const address = new URL(BOARD_PATHS[direction], site);
-      const board = readBoardPage(await download(address.href, signal), direction, clock());
+      const board = readBoardPage(await download(address.href, signal), direction, clock(), schedules);
       snapshot.skipped.push(...board.skipped);
       snapshot.doubts.push(...board.doubts);
       for (const [row, href] of board.links) {
@@ -50,7 +51,9 @@ export function officialSource(site: string, clock: Clock): Required<Source> {
         const key = pageKey(url?.href ?? '', row);
         const page = { signs: null, dueAt: 0, ...pages.get(key), url: url?.href ?? '', row };
         if (url?.origin === address.origin) listed.set(key, page);
-        snapshot.rows.push(page.signs ? { ...row, ...page.signs } : { ...row, gateUnread: true });
+        snapshot.rows.push(
+          page.signs ? { ...row, ...page.signs } : { ...row, unread: [...row.unread, 'gate', 'checkInDesk'] },
+        );
       }
     }
     const movements = new Set(snapshot.rows.map((row) => `${row.number} ${row.scheduled} ${row.cityNames.en}`));
@@ -71,12 +74,12 @@ export function officialSource(site: string, clock: Clock): Required<Source> {
   return {
     name: 'official',
 
-    async read(signal) {
+    async read(signal, known = []) {
       if (clock() < boards.resumeAt) throw new Error(`${boards.cause}; next try at ${toIso(boards.resumeAt)}`);
       boards.isReading = true;
       flights.request.abort();
       try {
-        const snapshot = await readBoards(signal);
+        const snapshot = await readBoards(signal, known);
         boards.failures = 0;
         return snapshot;
       } catch (error) {
@@ -88,7 +91,7 @@ export function officialSource(site: string, clock: Clock): Required<Source> {
       }
     },
 
-    async tend(stopped) {
+    async readNextPage(stopped) {
       const now = clock();
       const isFree = !boards.isReading && boards.failures === 0 && now >= Math.max(boards.resumeAt, flights.resumeAt);
       const page = isFree && nextPage(now);

@@ -1,13 +1,11 @@
 import { expectedTime, outcomeOf } from '@gyd/domain/flights/phase';
 import { addDays, bakuDate, bakuMidnight, HOUR, toMs } from '@gyd/domain/time';
-import type { Reading, Tracked } from '../flights/state';
 import { DAYS_KEPT } from '../flights/retention';
-import type { Reconciled } from './reconcile';
+import type { AirportState } from '../flights/state';
 import type { FeedRow, Snapshot } from './source';
 
 const FROZEN_AFTER = HOUR;
 const SEVERAL = 3;
-const WHOLE_RECORDING = 100;
 
 function scheduledWithin(rows: FeedRow[], now: number, firstDay: number, lastDay: number) {
   const [from = 0, to = 0] = [firstDay, lastDay + 1].map((days) => bakuMidnight(addDays(bakuDate(now), days)));
@@ -24,15 +22,11 @@ export function usableRows({ rows, skipped }: Snapshot, now: number): FeedRow[] 
 }
 
 /** No row has changed for an hour, though several flights fell due in it. */
-export function isFrozen(known: Iterable<Tracked>, { changedAt }: Reading, now: number): boolean {
+export function isFrozen({ flights, status: { changedAt } }: AirportState, now: number): boolean {
   if (now - changedAt < FROZEN_AFTER) return false;
-  const fellDue = [...known].filter(({ flight, missingSince }) => {
+  const fellDue = [...flights.values()].filter(({ flight, missingSince }) => {
     const due = toMs(expectedTime(flight));
     return missingSince === null && outcomeOf(flight) === 'pending' && due > changedAt && due <= now;
   });
   return fellDue.length >= SEVERAL;
 }
-
-/** A sample feed with next to nothing in common with the stored one is another airport's day, and replaces it. */
-export const isAnotherSample = ({ scope, rows }: Snapshot, knownCount: number, { rowsMatched }: Reconciled): boolean =>
-  scope === 'sample' && Math.min(rows.length, knownCount) >= WHOLE_RECORDING && rowsMatched < rows.length / 10;

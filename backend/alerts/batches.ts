@@ -1,0 +1,32 @@
+import { inChunks } from '../core/database';
+import { groupBy } from '../core/groups';
+import type { DueFollow } from './queries';
+import { kindOfToken, SEND_LIMITS } from './sender';
+
+/** Followers of one flight who are due the same words. Never empty. */
+export type Audience = DueFollow[];
+/** What goes to a sender at once. It holds one flight and one kind of token, so that trouble with it delays no other. */
+export type Batch = Audience[];
+
+const SPLIT_INTO = 32;
+
+const audiencesAmong = (follows: DueFollow[]): Audience[] =>
+  [...groupBy(follows, ({ language, attempts, told }) => `${language} ${attempts} ${told}`).values()].flatMap((alike) =>
+    inChunks(alike, SEND_LIMITS.tokensEach),
+  );
+
+/** Followers whose last send failed go apart from the others, in case one of them is the cause. */
+export function inBatches(follows: DueFollow[]): Batch[] {
+  const lanes = groupBy(
+    follows,
+    ({ flightId, token, attempts }) => `${flightId} ${kindOfToken(token)} ${attempts > 0}`,
+  );
+  return [...lanes.values()]
+    .flatMap((lane) => inChunks(lane, SEND_LIMITS.tokens))
+    .flatMap((chunk) => inChunks(audiencesAmong(chunk), SEND_LIMITS.deliveries));
+}
+
+export function split(batch: Batch): Batch[] {
+  const follows = batch.flat();
+  return inChunks(follows, Math.ceil(follows.length / SPLIT_INTO)).map(audiencesAmong);
+}
