@@ -7,6 +7,7 @@ const CONDITIONS = [
   'partly_cloudy',
   'cloudy',
   'fog',
+  'smoke',
   'dust',
   'rain',
   'snow',

@@ -7,7 +7,7 @@ import { DAYS, MINUTE } from '@gyd/domain/time';
 import { chromium, expect as expectOnPage } from '@playwright/test';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readMetar } from '../../backend/weather/metar';
+import { latestReports } from '../../backend/weather/metar';
 import { chromiumOptions, PHONE } from '../chromium';
 import { addFollowers } from '../followers';
 import { atCleanUp } from '../scratch';
@@ -96,8 +96,8 @@ test('our places and airlines agree with the public tables', () => {
 });
 
 test('every real METAR parses, at the time that it was observed', () => {
-  for (const [, observed, text] of table('metars.tsv', '\t')) {
-    expect(readMetar(text, Date.parse(observed) + 10 * MINUTE), text).toMatchObject({
+  for (const [station, observed, text] of table('metars.tsv', '\t')) {
+    expect(latestReports(text, Date.parse(observed) + 10 * MINUTE).get(station), text).toMatchObject({
       observedAt: Date.parse(observed),
       tempC: expect.any(Number),
     });

@@ -1,6 +1,6 @@
 import { type Flight, type HistoryEntry, STATUSES } from '@gyd/domain/flights/flight';
 import { foldTerminal } from '@gyd/domain/flights/terminal';
-import { buildingTag, inBakuTime, momentText, NO_VALUE } from '@gyd/domain/i18n/phrases';
+import { buildingTag, inBakuTime, dayTimeText, NO_VALUE } from '@gyd/domain/i18n/phrases';
 import type { Translator } from '@gyd/domain/i18n/translator';
 import { shiftedClock } from '@gyd/domain/time';
 import { StyleSheet, View } from 'react-native';
@@ -44,7 +44,7 @@ export function History({ flight, entries, hasFailed }: Props) {
     <Section title={inBakuTime(words, t('history.title'))} testID="history">
       {!entries?.length && (
         <Text type="small" color="soft">
-          {t(entries ? 'history.empty' : hasFailed ? 'history.unavailable' : 'history.loading')}
+          {t(entries ? 'history.empty' : hasFailed ? 'history.unavailable' : 'detail.loading')}
         </Text>
       )}
       {entries?.map(({ at, field, from, to }, index) => (
@@ -61,7 +61,7 @@ export function History({ flight, entries, hasFailed }: Props) {
             </Text>
           </View>
           <Text type="secondary" color="soft" tabular style={styles.when}>
-            {momentText(words, at, now)}
+            {dayTimeText(words, at, now)}
           </Text>
         </View>
       ))}

@@ -1,6 +1,6 @@
 import type { Flight } from '@gyd/domain/flights/flight';
 import { NO_VALUE } from '@gyd/domain/i18n/phrases';
-import { HOME, placeByCode } from '@gyd/domain/reference/places';
+import { HOME } from '@gyd/domain/reference/places';
 import { MINUTE } from '@gyd/domain/time';
 import { type Condition, isCurrentWeather } from '@gyd/domain/weather';
 import { useCallback } from 'react';
@@ -20,6 +20,7 @@ const ICONS: Record<Condition, IconName> = {
   partly_cloudy: 'partly-sunny-outline',
   cloudy: 'cloudy-outline',
   fog: 'reorder-three-outline',
+  smoke: 'flame-outline',
   dust: 'reorder-four-outline',
   rain: 'rainy-outline',
   snow: 'snow-outline',
@@ -31,11 +32,12 @@ function Tile({ code, name }: { code: string; name: string }) {
   const { t } = useWords();
   const now = useMinute();
   useKeepFresh(
-    useCallback(async () => !placeByCode(code) || refreshWeather(code), [code]),
+    useCallback(async () => !code || refreshWeather(code), [code]),
     10 * MINUTE,
   );
   const held = useWeather((reports) => reports[code]);
-  const weather = held && isCurrentWeather(held.fetchedAt, now) ? held : null;
+  const weather = held?.report && isCurrentWeather(held.report.fetchedAt, now) ? held.report : null;
+  const isLoading = code !== '' && (held?.isLoading ?? true);
   return (
     <Card accessible testID="weather-tile" style={styles.tile}>
       <Text type="secondary" color="soft">
@@ -43,14 +45,14 @@ function Tile({ code, name }: { code: string; name: string }) {
       </Text>
       <View style={styles.reading}>
         <Icon
-          name={weather ? ICONS[weather.condition] : 'cloud-offline-outline'}
+          name={weather ? ICONS[weather.condition] : isLoading ? 'thermometer-outline' : 'cloud-offline-outline'}
           size={24}
           color={weather ? 'cyan' : 'faint'}
         />
         <Text type="display">{weather ? `${String(Math.round(weather.tempC)).replace('-', '−')}°C` : NO_VALUE}</Text>
       </View>
       <Text type="secondary" color="soft">
-        {t(`weather.${weather?.condition ?? 'unavailable'}`)}
+        {t(weather ? `weather.${weather.condition}` : isLoading ? 'detail.loading' : 'weather.unavailable')}
       </Text>
     </Card>
   );
