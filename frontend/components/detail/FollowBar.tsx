@@ -37,6 +37,7 @@ export function FollowBar({ flight }: { flight: Flight }) {
         </View>
         <Button
           testID="follow-button"
+          once
           outlined={isFollowed}
           icon={isFollowed ? 'notifications-off-outline' : 'notifications'}
           label={t(isFollowed ? 'detail.unfollow' : 'detail.follow')}

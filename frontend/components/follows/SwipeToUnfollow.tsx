@@ -15,7 +15,7 @@ const SWIPE_TO_UNFOLLOW = 110;
 
 interface Props {
   id: string;
-  /** The button is an icon in the row's corner, rather than a line of its own. */
+  /** The button is a lit bell in the row's corner, rather than a line of its own. */
   isRow?: boolean;
   /** Is given the way to open the flight. */
   children: (open: () => void) => ReactNode;
@@ -59,11 +59,12 @@ export function SwipeToUnfollow({ id, isRow, children }: Props) {
         </Animated.View>
       </GestureDetector>
       <Touchable
+        once
         aria-label={t('follows.unfollowNamed', { number: parseFlightId(id)?.number ?? id })}
         onPress={() => unfollowWithUndo(id)}
         style={[styles.button, isRow && styles.corner]}
       >
-        <Icon name="notifications-off-outline" size={isRow ? 20 : 14} color="accent" />
+        <Icon name={isRow ? 'notifications' : 'notifications-off-outline'} size={isRow ? 20 : 14} color="accent" />
         {!isRow && (
           <Text type="control" color="accent">
             {t('detail.unfollow')}

@@ -12,7 +12,7 @@ interface Props {
   testID?: string;
 }
 
-export function Button({ label, icon, outlined, ...rest }: Props & { outlined?: boolean }) {
+export function Button({ label, icon, outlined, ...rest }: Props & { outlined?: boolean; once?: boolean }) {
   const palette = usePalette();
   const color = outlined ? 'accent' : 'onAccent';
   return (
