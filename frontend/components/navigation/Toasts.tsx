@@ -1,6 +1,8 @@
+import { SECOND } from '@gyd/domain/time';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
+import { services } from '../../services/services';
 import { dismissToast, type Toast, useToasts } from '../../stores/toasts';
 import { radius, size, space } from '../../theme/scales';
 import { usePalette } from '../../theme/usePalette';
@@ -10,6 +12,9 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { openFlight } from './links';
 import { useTabBarClearance } from './TabBar';
+
+const FLIGHTS_AT_ONCE = 3;
+const SHOWN_FOR = { alert: 20 * SECOND, notice: 7 * SECOND };
 
 function ToastCard({ toast }: { toast: Toast }) {
   const palette = usePalette();
@@ -21,8 +26,14 @@ function ToastCard({ toast }: { toast: Toast }) {
   };
   useEffect(() => {
     // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(`${alert?.title ?? ''} ${text}`);
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility([alert?.title, text, alert?.facts].join(' '));
   }, [alert, text]);
+  useEffect(() => {
+    // Its time runs from when it shows or gains news, and does not run out while nobody can see it.
+    const expire = () => services.device.isInForeground() && dismissToast(toast);
+    const timer = setInterval(expire, SHOWN_FOR[toast.alert ? 'alert' : 'notice']);
+    return () => clearInterval(timer);
+  }, [toast]);
 
   return (
     <View
@@ -32,11 +43,16 @@ function ToastCard({ toast }: { toast: Toast }) {
       style={[styles.card, { backgroundColor: palette.card, borderColor: palette.accent }]}
     >
       <Icon name={alert ? 'notifications' : 'information-circle'} color="accent" />
-      <Touchable onPress={closing(alert && (() => openFlight(alert.flightId)))} style={styles.words}>
+      <Touchable once onPress={closing(alert && (() => openFlight(alert.flightId)))} style={styles.words}>
         {alert && <Text type="control">{alert.title}</Text>}
         <Text type="small">{text}</Text>
+        {alert?.facts ? (
+          <Text type="secondary" color="soft">
+            {alert.facts}
+          </Text>
+        ) : null}
       </Touchable>
-      <Touchable aria-label={action?.label ?? t('app.close')} onPress={closing(action?.run)} style={styles.end}>
+      <Touchable once aria-label={action?.label ?? t('app.close')} onPress={closing(action?.run)} style={styles.end}>
         {action ? (
           <Text type="control" color="accent">
             {action.label}
@@ -50,14 +66,26 @@ function ToastCard({ toast }: { toast: Toast }) {
 }
 
 export function Toasts() {
+  const { t } = useWords();
+  const { accentFill } = usePalette();
   const { toasts } = useToasts();
+  const waiting = toasts.filter(({ alert }) => alert).slice(FLIGHTS_AT_ONCE);
   return (
     <View style={[styles.stack, { bottom: useTabBarClearance() }]}>
-      {toasts.map((toast) => (
-        <FadeIn key={toast.tag}>
-          <ToastCard toast={toast} />
-        </FadeIn>
-      ))}
+      {waiting.length > 0 && (
+        <Text type="tag" color="onAccent" style={[styles.waiting, { backgroundColor: accentFill }]}>
+          {t('follows.moreNews', { waiting: waiting.length })}
+        </Text>
+      )}
+      <ScrollView contentContainerStyle={styles.cards}>
+        {toasts
+          .filter((toast) => !waiting.includes(toast))
+          .map((toast) => (
+            <FadeIn key={toast.tag}>
+              <ToastCard toast={toast} />
+            </FadeIn>
+          ))}
+      </ScrollView>
     </View>
   );
 }
@@ -68,8 +96,16 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: size.widest,
+    maxHeight: '70%',
     paddingHorizontal: space.gutter,
     gap: space.sm,
+  },
+  cards: { gap: space.sm },
+  waiting: {
+    alignSelf: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.input,
   },
   card: {
     flexDirection: 'row',
