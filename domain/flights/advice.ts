@@ -2,15 +2,22 @@ import { greatCircleKm } from '../reference/distance';
 import { HOME } from '../reference/places';
 import { MINUTE, toMs } from '../time';
 import type { Flight } from './flight';
-import { expectedTime, outcomeOf, phaseOf } from './phase';
+import { expectedTime, outcomeOf, phaseOf, plannedTime, shownTime, troubleOf } from './phase';
 
 const POSITION_TRUSTED_FOR = 10 * MINUTE;
 
 export const LEAD_MINUTES = { least: 60, most: 240, step: 15, initial: 120 } as const;
 
+/** Null once no time would help: the gate has closed, or the flight has left, is called off or is no longer listed. */
 export function beAtAirportBy(flight: Flight, leadMinutes: number): number | null {
-  if (flight.direction !== 'dep' || outcomeOf(flight) !== 'pending' || phaseOf(flight) === 'unconfirmed') return null;
-  return toMs(expectedTime(flight)) - leadMinutes * MINUTE;
+  const canBeCaught = outcomeOf(flight) === 'pending' && !['gate_closed', 'unconfirmed'].includes(phaseOf(flight));
+  return flight.direction === 'dep' && canBeCaught ? toMs(expectedTime(flight)) - leadMinutes * MINUTE : null;
+}
+
+/** How far a delayed flight is behind the time first given; null too while it has no new time. */
+export function lateBy(flight: Flight): number | null {
+  const behind = toMs(shownTime(flight)) - toMs(plannedTime(flight));
+  return troubleOf(flight) === 'delayed' && outcomeOf(flight) !== 'calledOff' && behind > 0 ? behind : null;
 }
 
 /** Whether someone might still walk to where the flight was. */

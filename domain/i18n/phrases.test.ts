@@ -2,7 +2,16 @@ import { expect, test } from 'vitest';
 import { at, flight, ms, TOMORROW, YESTERDAY } from '../../testing/flights';
 import { LANGUAGES } from '../language';
 import { MINUTE } from '../time';
-import { alsoText, dayName, dayTimeText, durationText, flightFacts, placeFacts, wasGateMark } from './phrases';
+import {
+  alsoText,
+  dayName,
+  dayTimeText,
+  durationText,
+  flightFacts,
+  placeFacts,
+  shareText,
+  wasGateMark,
+} from './phrases';
 import { translatorFor } from './translator';
 
 const en = translatorFor('en');
@@ -51,3 +60,20 @@ test('code-shares are listed only where there are any', () =>
     'Also: TK 7701',
     null,
   ]));
+
+test('shared text has flight, city, Baku time, terminal, gate, status and link, and says when it is demo data', () => {
+  const shared = flight('J2 075', { terminal: 'T2 South', gate: 4, revised: at('14:40') }, { demo: true });
+  expect(shareText(translatorFor('ru'), shared, at('10:00'), 'link').split('\n')).toEqual([
+    'Демо-данные · J2 075 Баку – Стамбул',
+    'Вс 1 июн, 14:40 (время Баку) · Терминал 2 Юг · Выход 4',
+    'Задержан, по расписанию 14:00 (данные на 10:00)',
+    'link',
+  ]);
+});
+
+test('shared text dates each time of a flight that slips past midnight', () => {
+  const shared = flight('J2 1', { scheduled: at('23:50'), revised: at('00:20', TOMORROW) });
+  expect(shareText(en, shared, at('23:00'), 'link')).toContain(
+    'Mon 2 Jun, 00:20 (Baku time) · Terminal not announced · Gate —\nDelayed, scheduled Sun 1 Jun, 23:50 (as of Sun 1 Jun, 23:00)',
+  );
+});

@@ -1,8 +1,8 @@
 import type { Flight } from '../flights/flight';
-import { formerBuilding, formerGate, remainingKm } from '../flights/advice';
-import { outcomeOf, phaseOf, shownTime } from '../flights/phase';
+import { formerBuilding, formerGate, lateBy, remainingKm } from '../flights/advice';
+import { outcomeOf, phaseOf, plannedTime, shownTime } from '../flights/phase';
 import { type Building, buildingOf, type Hall, HALLS, type MaybeBuilding, terminalNumber } from '../flights/terminal';
-import { bakuClock, bakuDate, type Instant, MINUTE, readDay, shiftedClock } from '../time';
+import { bakuClock, bakuDate, type Instant, MINUTE, readDay, shiftedClock, toMs } from '../time';
 import type { Translator } from './translator';
 
 export const NO_VALUE = '—';
@@ -116,9 +116,16 @@ export function flightFacts(words: Translator, flight: Flight, now?: number): st
   return [inBakuTime(words, when), ...placeFacts(words, flight)];
 }
 
-export const shareText = (words: Translator, flight: Flight, fetchedAt: string): string =>
-  [
+/** It is read later and elsewhere, so it gives dates rather than "today". */
+export function shareText(words: Translator, flight: Flight, fetchedAt: string, link: string): string {
+  const { t } = words;
+  const time = toMs(shownTime(flight));
+  const planned = lateBy(flight) && t('flight.scheduledAt', { time: momentText(words, plannedTime(flight), time) });
+  const status = [statusText(words, flight), planned].filter(Boolean).join(', ');
+  return [
     withDemoLabel(words, flight, flightTitle(words, flight)),
-    `${dateText(words, flight.scheduled)}, ${flightFacts(words, flight).join(' · ')}`,
-    `${statusText(words, flight)} (${words.t('detail.asOf', { time: momentText(words, fetchedAt, Date.parse(flight.scheduled)) })})`,
+    `${dateText(words, time)}, ${flightFacts(words, flight, time).join(' · ')}`,
+    `${status} (${t('detail.asOf', { time: momentText(words, fetchedAt, time) })})`,
+    link,
   ].join('\n');
+}

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { at, idOf, ms, row } from '../flights';
+import { at, idOf, ms, row, TOMORROW } from '../flights';
 import { loopback } from '../scratch';
 import { test } from './app';
 
@@ -85,7 +85,8 @@ test('weather comes through the backend, and a report over 3 hours old is a plac
 test('Share uses the sheet, and copies the text where there is none', async ({ open, page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write', 'notifications']);
   const app = await open([row('J2 1', { terminal: 'T1', gate: 'A5', status: 'boarding' })], { path: DEPARTURE });
-  const text = 'J2 1 to Istanbul\nSun 1 Jun, 14:00 (Baku time) · Terminal 1 · Gate A5\nBoarding (as of 10:00)';
+  const link = `${app.server.url}/flight/J2%201-2025-06-01-dep`;
+  const text = `J2 1 to Istanbul\nSun 1 Jun, 14:00 (Baku time) · Terminal 1 · Gate A5\nBoarding (as of 10:00)\n${link}`;
   await page.evaluate(() => (navigator.share = undefined));
   await app.button('Share').click();
   await expect(app.text('Copied to the clipboard')).toBeVisible();
@@ -93,6 +94,8 @@ test('Share uses the sheet, and copies the text where there is none', async ({ o
   await page.evaluate(() => void (navigator.share = async (data) => (window.shared = data)));
   await app.button('Share').click();
   expect(await page.evaluate(() => window.shared)).toEqual({ text });
+  await page.goto(link);
+  await expect(app.byId('gate-sign')).toHaveText('GATEA5');
 });
 
 test('a flight that the source has stopped listing says so', async ({ open }) => {
@@ -102,4 +105,69 @@ test('a flight that the source has stopped listing says so', async ({ open }) =>
   await app.moveTo(ms('10:04'));
   await expect(app.byId('status')).toHaveText('Unconfirmed');
   await expect(app.text('has not listed this flight since 10:00')).toBeVisible();
+  await expect(app.text('Be at the airport by')).toHaveCount(0);
+});
+
+test('a weather tile that is loading does not say that there is no report', async ({ open, page }) => {
+  const held = [];
+  await page.route(/\/weather\?/, (route) => held.push(route));
+  const app = await open([row('J2 1')], { path: DEPARTURE });
+  await expect.poll(() => held).toHaveLength(2);
+  await expect(app.byId('weather-tile')).toHaveText([/Loading…/, /Loading…/]);
+  for (const route of held) await route.continue();
+  await expect(app.byId('weather-tile')).toHaveText([/No weather report/, /No weather report/]);
+});
+
+test('the map says how far an arrival has come, and Back leads to Detail after a link', async ({ open }) => {
+  const app = await open([arrival({ status: 'en_route', position })], { path: `${ARRIVAL}/map` });
+  await expect(app.byId('progress')).toHaveText('448 km to go');
+  await app.moveTo(ms('10:12'));
+  await expect(app.byId('progress')).toHaveText('Remaining distance: Not available');
+  await app.server.change('J2 1', { status: 'landed', actual: at('10:12') });
+  await app.moveTo(ms('10:14'));
+  await expect(app.byId('progress')).toHaveText('Landed 10:12');
+  await app.back();
+  await app.button('Open the route map').click();
+  await expect(app.byId('progress')).toBeVisible();
+  await app.back();
+  await expect(app.byId('boarding-pass')).toBeVisible();
+  await app.back();
+  await expect(app.byId('board-search')).toBeVisible();
+});
+
+test('a flight put off past midnight says how late it is, and names the days as they turn', async ({ open }) => {
+  const late = row('J2 1', { scheduled: at('23:50'), revised: at('02:50', TOMORROW) });
+  const app = await open([late], { path: DEPARTURE, now: ms('21:00') });
+  await expect(app.byId('late-by')).toHaveText('+3 h');
+  await expect(app.byId('advice')).toContainText('Be at the airport by 00:50 tomorrow');
+  await expect(app.byId('advice')).toContainText('original time, 23:50. To be safe, be there by 21:50.');
+  await app.moveTo(ms('00:05', TOMORROW));
+  await expect(app.byId('advice')).toContainText('Be at the airport by 00:50 today');
+  await app.server.change('J2 1', { status: 'gate_closed' });
+  await app.moveTo(ms('02:40', TOMORROW));
+  await expect(app.byId('status')).toHaveText('Gate closed');
+  await expect(app.byId('advice')).toHaveCount(0);
+});
+
+test('an arrival’s terminal comes first, on a sign as large as the gate’s', async ({ open }) => {
+  const app = await open([arrival({ terminal: 'T2', gate: '4' })], { path: ARRIVAL });
+  await expect(app.byId('terminal-sign')).toHaveText('TERMINALT2');
+  const [terminal, gate] = [await app.byId('terminal-sign').boundingBox(), await app.byId('gate-sign').boundingBox()];
+  expect(terminal).toEqual({ ...gate, x: expect.any(Number) });
+  expect(terminal.x).toBeLessThan(gate.x);
+});
+
+test('a cancelled flight says whom to ask, and leads to later flights to its city', async ({ open }) => {
+  const app = await open(
+    [
+      row('J2 1', { status: 'cancelled' }),
+      row('TK 2', { scheduled: at('18:00') }),
+      row('J2 3', { scheduled: at('19:00'), cityCode: 'DXB' }),
+    ],
+    { path: DEPARTURE },
+  );
+  await expect(app.byId('advice')).toContainText('Contact the airline');
+  await app.button('Later flights to Istanbul').click();
+  await expect(app.row('TK 2')).toBeVisible();
+  await expect(app.row('J2 3')).toHaveCount(0);
 });

@@ -1,62 +1,77 @@
 import type { Flight } from '@gyd/domain/flights/flight';
-import { beAtAirportBy, remainingKm } from '@gyd/domain/flights/advice';
-import { expectedTime, outcomeOf } from '@gyd/domain/flights/phase';
-import { buildingName, distanceText, inBakuTime, statusText } from '@gyd/domain/i18n/phrases';
-import type { Translator } from '@gyd/domain/i18n/translator';
-import { shiftedClock } from '@gyd/domain/time';
+import { phaseOf } from '@gyd/domain/flights/phase';
+import { guidanceOf } from '@gyd/domain/i18n/guidance';
+import { toGoText } from '@gyd/domain/i18n/phrases';
+import { bakuDate } from '@gyd/domain/time';
+import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
-import { useMinute } from '../../stores/clock';
+import { useMinute, useToday } from '../../stores/clock';
 import { useSettings } from '../../stores/settings';
+import { space } from '../../theme/scales';
+import { openBoardAt } from '../navigation/links';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
-function forDeparture(words: Translator, flight: Flight, leadMinutes: number): string[] {
-  const by = beAtAirportBy(flight, leadMinutes);
-  if (by === null) return [];
-  const lead = words.t('detail.beforeDeparture', { minutes: leadMinutes });
-  return [
-    words.t('detail.beAt', { time: shiftedClock(by, flight.scheduled) }),
-    `${buildingName(words, flight)} · ${lead}`,
-  ];
-}
-
-function forArrival(words: Translator, flight: Flight, now: number): string[] {
-  const { t } = words;
-  if (outcomeOf(flight) === 'calledOff') return [];
-  const where =
-    flight.terminal === null ? t('terminal.none') : t('detail.meetAt', { name: buildingName(words, flight) });
-  if (outcomeOf(flight) === 'operated') {
-    return [
-      flight.actual
-        ? t('detail.landed', { time: shiftedClock(flight.actual, flight.scheduled) })
-        : statusText(words, flight),
-      where,
-    ];
-  }
-  const km = remainingKm(flight, now);
-  return [
-    inBakuTime(words, t('detail.expected', { time: shiftedClock(expectedTime(flight), flight.scheduled) })),
-    t('detail.remaining', { distance: km === null ? t('detail.notAvailable') : distanceText(words, km) }),
-    where,
-  ];
-}
-
-/** When to be where: to catch the flight, or to meet it. */
-export function Advice({ flight }: { flight: Flight }) {
-  const words = useWords();
-  const now = useMinute();
+function useGuidance(flight: Flight) {
   const leadMinutes = useSettings((settings) => settings.leadMinutes);
-  const [headline, ...lines] =
-    flight.direction === 'dep' ? forDeparture(words, flight, leadMinutes) : forArrival(words, flight, now);
-  if (!headline) return null;
+  return guidanceOf(useWords(), flight, useMinute(), leadMinutes);
+}
+
+function LaterFlights({ flight: { direction, scheduled, cityNames } }: { flight: Flight }) {
+  const { t, language } = useWords();
+  const city = cityNames[language];
+  const day = bakuDate(scheduled) > useToday() ? 'tomorrow' : 'today';
+  return (
+    <View style={styles.apart}>
+      <Button
+        outlined
+        label={t(direction === 'dep' ? 'detail.laterTo' : 'detail.laterFrom', { city })}
+        onPress={() => openBoardAt({ direction, day, query: city })}
+      />
+    </View>
+  );
+}
+
+/** What to do about the flight, in full. */
+export function Advice({ flight }: { flight: Flight }) {
+  const guidance = useGuidance(flight);
+  if (!guidance) return null;
+  const { headline, details, caveat } = guidance;
   return (
     <Card testID="advice">
       <Text type="card">{headline}</Text>
-      {lines.map((line) => (
+      {details.map((line) => (
         <Text key={line} type="small" color="soft">
           {line}
         </Text>
       ))}
+      {caveat && (
+        <Text type="small" style={details.length > 0 && styles.apart}>
+          {caveat}
+        </Text>
+      )}
+      {phaseOf(flight) === 'cancelled' && <LaterFlights flight={flight} />}
     </Card>
   );
 }
+
+/** The same in a line or two, for the foot of a pass. */
+export function BriefAdvice({ flight }: { flight: Flight }) {
+  const guidance = useGuidance(flight);
+  const toGo = toGoText(useWords(), flight, useMinute());
+  if (!guidance) return null;
+  const more = guidance.caveat ?? toGo;
+  return (
+    <View testID="brief-advice">
+      <Text type="row">{guidance.headline}</Text>
+      {more && (
+        <Text type="small" color="soft">
+          {more}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ apart: { marginTop: space.sm } });

@@ -1,12 +1,14 @@
 import type { Flight, HistoryEntry } from '@gyd/domain/flights/flight';
-import { momentText, shareText } from '@gyd/domain/i18n/phrases';
+import { flightPath } from '@gyd/domain/flights/id';
+import { phaseOf } from '@gyd/domain/flights/phase';
+import { shareText } from '@gyd/domain/i18n/phrases';
 import type { Translator } from '@gyd/domain/i18n/translator';
 import { useDeferredValue } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useFlight } from '../../hooks/useFlight';
 import { useWords } from '../../hooks/useWords';
+import { backendAddress } from '../../services/api/address';
 import { share } from '../../services/platform/share';
-import { useMinute } from '../../stores/clock';
 import { showToast } from '../../stores/toasts';
 import { space } from '../../theme/scales';
 import { BoardingPass } from '../flight/BoardingPass';
@@ -15,7 +17,6 @@ import { MapThumbnail } from '../map/MapThumbnail';
 import { goBack } from '../navigation/links';
 import { BackHeader, Screen } from '../navigation/Screen';
 import { RoundButton } from '../ui/Button';
-import { Strip } from '../ui/Strip';
 import { Text } from '../ui/Text';
 import { Advice } from './Advice';
 import { FollowBar } from './FollowBar';
@@ -25,7 +26,9 @@ import { Timeline } from './Timeline';
 import { WeatherTiles } from './WeatherTiles';
 
 async function shareFlight(words: Translator, flight: Flight, fetchedAt: string) {
-  const outcome = await share(shareText(words, flight, fetchedAt));
+  // A web app that its own backend serves has no other address for it.
+  const link = (backendAddress() || location.origin) + flightPath(flight.id);
+  const outcome = await share(shareText(words, flight, fetchedAt, link));
   if (outcome !== 'done') showToast({ text: words.t(outcome === 'copied' ? 'detail.copied' : 'detail.shareFailed') });
 }
 
@@ -39,21 +42,16 @@ function Details({
   hasFailed: boolean;
 }) {
   const words = useWords();
-  const now = useMinute();
+  // That the pass cannot be trusted must be read before the pass.
+  const isInDoubt = phaseOf(flight) === 'unconfirmed';
   // What lies below the fold waits a frame, so that the pass shows at once.
   const isSettled = useDeferredValue(true, false);
   return (
     <>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        {flight.unconfirmedSince && (
-          <Strip
-            tone="grey"
-            icon="help-circle-outline"
-            text={words.t('detail.unconfirmed', { time: momentText(words, flight.unconfirmedSince, now) })}
-          />
-        )}
+        {isInDoubt && <Advice flight={flight} />}
         <BoardingPass flight={flight} />
-        <Advice flight={flight} />
+        {!isInDoubt && <Advice flight={flight} />}
         <Timeline flight={flight} />
         {isSettled && (
           <>

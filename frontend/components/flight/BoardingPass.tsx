@@ -1,6 +1,6 @@
+import { lateBy } from '@gyd/domain/flights/advice';
 import type { Flight } from '@gyd/domain/flights/flight';
-import { phaseOf } from '@gyd/domain/flights/phase';
-import { buildingTag, dateText, inBakuTime, NO_VALUE, wasMark } from '@gyd/domain/i18n/phrases';
+import { alsoText, dateText, durationText, inBakuTime, NO_VALUE } from '@gyd/domain/i18n/phrases';
 import { HOME } from '@gyd/domain/reference/places';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,22 +12,14 @@ import { troubleTone } from '../../theme/statusLooks';
 import { PaletteContext, usePalette } from '../../theme/usePalette';
 import { Gradient } from '../ui/Gradient';
 import { Icon } from '../ui/Icon';
-import { Capitals } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { FlightTime } from './FlightTime';
+import { Fact } from './PassFact';
+import { PassStub } from './PassStub';
 import { StatusPill } from './StatusPill';
 
 const NOTCH = 18;
 const EDGE = 1.5;
-
-function Fact({ label, children, atEnd }: { label: string; children: ReactNode; atEnd?: boolean }) {
-  return (
-    <View style={[styles.shrinks, atEnd && styles.atEnd]}>
-      <Capitals>{label}</Capitals>
-      <View style={styles.values}>{children}</View>
-    </View>
-  );
-}
 
 function Route({ flight }: { flight: Flight }) {
   const { language } = useWords();
@@ -82,55 +74,14 @@ function Tear({ page }: { page: string }) {
   );
 }
 
-function Stub({ flight }: { flight: Flight }) {
-  const words = useWords();
-  const { t } = words;
-  const was = wasMark(words, flight);
-  const gate = flight.gate ?? NO_VALUE;
-  // The sign is the loudest thing on the pass, so it is lit only for a gate that someone should go to.
-  const isLit = flight.gate !== null && !['cancelled', 'unconfirmed'].includes(phaseOf(flight));
-  return (
-    <View style={[styles.part, styles.stub]}>
-      <View testID="gate-sign" style={[styles.sign, { backgroundColor: isLit ? dark.text : dark.raised }]}>
-        <Capitals color={isLit ? 'page' : 'soft'}>{t('detail.gate')}</Capitals>
-        <Text
-          type={gate.length > 3 ? 'display' : 'sign'}
-          color={isLit ? 'page' : 'soft'}
-          maxFontSizeMultiplier={1.2}
-          style={styles.gate}
-        >
-          {gate}
-        </Text>
-      </View>
-      <View style={styles.stand}>
-        <Fact label={t('terminal.label')}>
-          <Text type="card" style={styles.shrinks}>
-            {buildingTag(words, flight)}
-          </Text>
-          {was && (
-            <Text type="secondary" color="accent">
-              {was}
-            </Text>
-          )}
-        </Fact>
-        {flight.direction === 'dep' && (
-          <Fact label={t('detail.desk')}>
-            <Text type="card" style={styles.shrinks}>
-              {flight.checkInDesk ?? NO_VALUE}
-            </Text>
-          </Fact>
-        )}
-      </View>
-    </View>
-  );
-}
-
-/** Dark in both themes. Its edge turns amber or red in trouble. */
-export function BoardingPass({ flight }: { flight: Flight }) {
+/** Dark in both themes. Its edge turns amber or red in trouble. Children go at its foot. */
+export function BoardingPass({ flight, children }: { flight: Flight; children?: ReactNode }) {
   const words = useWords();
   const { t } = words;
   const { page } = usePalette();
   const tone = troubleTone(flight);
+  const late = lateBy(flight);
+  const also = alsoText(words, flight);
   return (
     <PaletteContext value={dark}>
       <Gradient solid={tone ? dark[tone] : undefined} style={styles.edge}>
@@ -144,21 +95,31 @@ export function BoardingPass({ flight }: { flight: Flight }) {
             </View>
             <Route flight={flight} />
             <View style={[styles.across, styles.wraps]}>
-              <Fact label={t(flight.direction === 'dep' ? 'detail.departs' : 'detail.arrives')}>
+              <Fact
+                label={t(flight.direction === 'dep' ? 'detail.departs' : 'detail.arrives')}
+                mark={
+                  late !== null && (
+                    <Text type="tag" color="amber" testID="late-by">{`+${durationText(words, late)}`}</Text>
+                  )
+                }
+              >
                 <FlightTime flight={flight} type="card" />
               </Fact>
               <Fact label={t('detail.flight')} atEnd>
                 <Text type="card">{flight.number}</Text>
               </Fact>
             </View>
-            {flight.codeShares.length > 0 && (
+            {also && (
               <Text type="secondary" color="soft">
-                {t('flight.also', { numbers: flight.codeShares.join(', ') })}
+                {also}
               </Text>
             )}
           </View>
           <Tear page={page} />
-          <Stub flight={flight} />
+          <View style={styles.part}>
+            <PassStub flight={flight} />
+            {children}
+          </View>
         </View>
       </Gradient>
     </PaletteContext>
@@ -180,21 +141,7 @@ const styles = StyleSheet.create({
   rule: { flex: 1, height: 1, backgroundColor: dark.outline },
   city: { flex: 1 },
   right: { textAlign: 'right' },
-  shrinks: { maxWidth: '100%' },
-  atEnd: { alignItems: 'flex-end' },
-  values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   tear: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginHorizontal: -NOTCH / 2 - EDGE },
   notch: { width: NOTCH, height: NOTCH, borderRadius: radius.pill },
   dots: { flex: 1 },
-  stub: { flexDirection: 'row', alignItems: 'center', gap: space.gutter },
-  sign: {
-    width: '42%',
-    minHeight: 92,
-    padding: space.xs,
-    borderRadius: radius.card,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  gate: { textAlign: 'center', maxWidth: '100%' },
-  stand: { flex: 1, gap: space.sm },
 });

@@ -1,13 +1,13 @@
 import { FOLLOW_LIMIT } from '@gyd/domain/api/routes';
 import type { Flight } from '@gyd/domain/flights/flight';
 import { parseFlightId } from '@gyd/domain/flights/id';
-import { remainingKm } from '@gyd/domain/flights/advice';
-import { byNextRelevant, isOver } from '@gyd/domain/flights/relevance';
-import { dateText, distanceText } from '@gyd/domain/i18n/phrases';
+import { arrangeFollowed } from '@gyd/domain/flights/followed';
+import { dateText, toGoText } from '@gyd/domain/i18n/phrases';
 import { bakuDate } from '@gyd/domain/time';
 import { useFollowed } from '../../hooks/useFollowed';
 import { useWords } from '../../hooks/useWords';
 import { useMinute } from '../../stores/clock';
+import { BriefAdvice } from '../detail/Advice';
 import { BoardingPass } from '../flight/BoardingPass';
 import { FlightRow } from '../flight/FlightRow';
 import { FreshnessBanner } from '../flight/FreshnessBanner';
@@ -28,10 +28,9 @@ function Rows({ title, flights, now }: { title: string; flights: Flight[]; now: 
   return (
     <Section title={title}>
       {flights.map((flight) => {
-        const km = remainingKm(flight, now);
         const context = {
           date: bakuDate(flight.scheduled) === bakuDate(now) ? null : dateText(words, flight.scheduled),
-          distance: km === null ? null : words.t('flight.toGo', { distance: distanceText(words, km) }),
+          distance: toGoText(words, flight, now),
         };
         return (
           <SwipeToUnfollow key={flight.id} id={flight.id} isRow>
@@ -48,7 +47,7 @@ export function FollowsScreen() {
   const now = useMinute();
   const { flights, unknownIds, dataState } = useFollowed();
   const count = flights.length + unknownIds.length;
-  const [next, ...rest] = [...flights].sort(byNextRelevant(now));
+  const { next, calledOff, later, earlier } = arrangeFollowed(flights, now);
 
   return (
     <Screen>
@@ -71,13 +70,16 @@ export function FollowsScreen() {
           <SwipeToUnfollow key={next.id} id={next.id}>
             {(open) => (
               <Touchable onPress={open}>
-                <BoardingPass flight={next} />
+                <BoardingPass flight={next}>
+                  <BriefAdvice flight={next} />
+                </BoardingPass>
               </Touchable>
             )}
           </SwipeToUnfollow>
         )}
-        <Rows title={t('follows.later')} flights={rest.filter((flight) => !isOver(flight, now))} now={now} />
-        <Rows title={t('follows.earlier')} flights={rest.filter((flight) => isOver(flight, now))} now={now} />
+        <Rows title={t('follows.calledOff')} flights={calledOff} now={now} />
+        <Rows title={t('follows.later')} flights={later} now={now} />
+        <Rows title={t('follows.earlier')} flights={earlier} now={now} />
         {unknownIds.map((id) => (
           <SwipeToUnfollow key={id} id={id}>
             {() => (

@@ -1,7 +1,9 @@
+import { trustedPosition } from '@gyd/domain/flights/advice';
 import { flightPath } from '@gyd/domain/flights/id';
-import { remainingKm, trustedPosition } from '@gyd/domain/flights/advice';
-import { distanceText, flightTitle, inBakuTime } from '@gyd/domain/i18n/phrases';
+import { progressText } from '@gyd/domain/i18n/guidance';
+import { flightTitle, inBakuTime } from '@gyd/domain/i18n/phrases';
 import { bakuClock } from '@gyd/domain/time';
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFlight } from '../../hooks/useFlight';
@@ -22,18 +24,19 @@ export function MapScreen() {
   const { bottom } = useSafeAreaInsets();
   const { flight, dataState, refresh } = useFlight();
   const position = flight && trustedPosition(flight, now);
-  const km = flight ? remainingKm(flight, now) : null;
   return (
     <Screen>
       <BackHeader
         title={flight ? flightTitle(words, flight) : t('map.title')}
-        onBack={() => goBack(flight && flightPath(flight.id))}
+        onBack={() => (flight ? router.dismissTo(flightPath(flight.id)) : goBack())}
       />
       <FreshnessBanner state={dataState} />
       {flight ? (
         <View style={[styles.content, { paddingBottom: Math.max(bottom, space.gutter) }]}>
           <RouteMap flight={flight} style={styles.map} />
-          {km !== null && <Text type="card">{t('flight.toGo', { distance: distanceText(words, km) })}</Text>}
+          <Text type="card" testID="progress">
+            {progressText(words, flight, now)}
+          </Text>
           {position && (
             <Text type="secondary" color="soft">
               {inBakuTime(words, t('map.aircraft', { time: bakuClock(position.updatedAt) }))}

@@ -4,13 +4,13 @@ import { useWords } from '../../hooks/useWords';
 import { openRouteMap } from '../navigation/links';
 import { Section } from '../ui/Section';
 import { Touchable } from '../ui/Touchable';
-import { endsOf, RouteMap } from './RouteMap';
+import { farEndOf, RouteMap } from './RouteMap';
 
 export function MapThumbnail({ flight }: { flight: Flight }) {
   const { t } = useWords();
   return (
     <Section title={t('map.title')}>
-      {endsOf(flight) ? (
+      {farEndOf(flight) ? (
         <Touchable spoken={t('map.open')} onPress={() => openRouteMap(flight.id)}>
           <RouteMap flight={flight} style={styles.map} />
         </Touchable>

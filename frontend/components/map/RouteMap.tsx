@@ -1,6 +1,6 @@
 import type { Flight } from '@gyd/domain/flights/flight';
 import { trustedPosition } from '@gyd/domain/flights/advice';
-import { HOME, type Place, placeByCode } from '@gyd/domain/reference/places';
+import { HOME, placeByCode, type Point } from '@gyd/domain/reference/places';
 import { useEffect, useMemo, useState } from 'react';
 import { type LayoutRectangle, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
@@ -17,33 +17,32 @@ const AIRCRAFT =
   'M13 0Q13 2 9 2H3L-4 12H-7L-3.5 2H-9L-11 5.5H-13L-11.8 0L-13 -5.5H-11L-9 -2H-3.5L-7 -12H-4L3 -2H9Q13 -2 13 0Z';
 const LABEL_ROOM = 70;
 
-/** The flight's two ends in the order flown; null for an airport that we cannot place, or a flight from Baku to Baku. */
-export function endsOf({ cityCode, direction }: Flight): [Place, Place] | null {
-  const city = placeByCode(cityCode);
-  if (!city || city === HOME) return null;
-  return direction === 'dep' ? [HOME, city] : [city, HOME];
+/** Where the flight's other end is; null for an airport that we cannot place, or a flight from Baku to Baku. */
+export function farEndOf({ cityCode, cityPosition }: Flight): Point | null {
+  // A record saved by an earlier release has no position.
+  return cityCode === HOME.code ? null : (cityPosition ?? placeByCode(cityCode) ?? null);
 }
 
 interface DrawingProps {
   geometry: typeof Geometry;
   flight: Flight;
-  ends: [Place, Place];
+  farEnd: Point;
   box: LayoutRectangle;
 }
 
-function Drawing({ geometry, flight, ends: [from, to], box: { width, height } }: DrawingProps) {
+function Drawing({ geometry, flight, farEnd, box: { width, height } }: DrawingProps) {
   const palette = usePalette();
   const { t, language } = useWords();
-  const map = useMemo(() => geometry.drawRoute(from, to, width, height), [geometry, from, to, width, height]);
+  const departs = flight.direction === 'dep';
   const position = trustedPosition(flight, useMinute());
-  const aircraft = position && map.placeAircraft(position);
+  const { aircraft, ...map } = useMemo(
+    () => geometry.drawRoute(departs ? HOME : farEnd, departs ? farEnd : HOME, position, width, height),
+    [geometry, departs, farEnd, position, width, height],
+  );
+  const [home, city] = [HOME.names[language], flight.cityNames[language]];
+  const [from, to] = departs ? [home, city] : [city, home];
   return (
-    <View
-      role="img"
-      accessible
-      aria-label={t('map.route', { from: from.names[language], to: to.names[language] })}
-      style={StyleSheet.absoluteFill}
-    >
+    <View role="img" accessible aria-label={t('map.route', { from, to })} style={StyleSheet.absoluteFill}>
       <Svg width={width} height={height}>
         <Path d={map.land} fill={palette.land} />
         <Path
@@ -54,7 +53,7 @@ function Drawing({ geometry, flight, ends: [from, to], box: { width, height } }:
           strokeWidth={2.5}
           strokeLinecap="round"
         />
-        {[from, to].map((place, index) => {
+        {[from, to].map((name, index) => {
           const { x, y } = map.ends[index ? 1 : 0];
           const isUpper = y < map.ends[index ? 0 : 1].y;
           const anchor =
@@ -64,7 +63,7 @@ function Drawing({ geometry, flight, ends: [from, to], box: { width, height } }:
                 ? ({ textAnchor: 'end', x: x + 24 } as const)
                 : ({ textAnchor: 'middle', x } as const);
           return (
-            <G key={place.code}>
+            <G key={index}>
               <Circle cx={x} cy={y} r={5} fill={palette.text} stroke={palette.accent} strokeWidth={2} />
               <SvgText
                 {...anchor}
@@ -73,7 +72,7 @@ function Drawing({ geometry, flight, ends: [from, to], box: { width, height } }:
                 fontFamily={FONTS.semibold}
                 fontSize={13}
               >
-                {place.names[language]}
+                {name}
               </SvgText>
             </G>
           );
@@ -97,7 +96,7 @@ export function RouteMap({ flight, style }: { flight: Flight; style: StyleProp<V
   const { t } = useWords();
   const [box, setBox] = useState<LayoutRectangle | null>(null);
   const [geometry, setGeometry] = useState<typeof Geometry | 'failed' | null>(null);
-  const ends = endsOf(flight);
+  const farEnd = farEndOf(flight);
   useEffect(() => {
     // The land shapes are large, so the web build fetches them apart from the board.
     import('./geometry').then(setGeometry, () => setGeometry('failed'));
@@ -109,7 +108,7 @@ export function RouteMap({ flight, style }: { flight: Flight; style: StyleProp<V
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setBox(layout)}
       style={[styles.map, { backgroundColor: palette.sea, borderColor: palette.outline }, style]}
     >
-      {!ends || geometry === 'failed' ? (
+      {!farEnd || geometry === 'failed' ? (
         <>
           <Icon name="map-outline" size={28} color="faint" />
           <Text type="small" color="soft">
@@ -117,7 +116,7 @@ export function RouteMap({ flight, style }: { flight: Flight; style: StyleProp<V
           </Text>
         </>
       ) : (
-        geometry && box && <Drawing geometry={geometry} flight={flight} ends={ends} box={box} />
+        geometry && box && <Drawing geometry={geometry} flight={flight} farEnd={farEnd} box={box} />
       )}
     </View>
   );

@@ -49,10 +49,14 @@ function landIn(projection: GeoProjection, width: number, height: number): Landm
 
 const lonLat = ({ lon, lat }: Point): [number, number] => [lon, lat];
 
-/** A great-circle route over the land, as SVG paths that fill a box. */
-export function drawRoute(from: Point, to: Point, width: number, height: number) {
-  const route: GeoPermissibleObjects = { type: 'LineString', coordinates: [lonLat(from), lonLat(to)] };
-  const [middleLon, middleLat] = geoInterpolate(lonLat(from), lonLat(to))(0.5);
+/** A great-circle route over the land, as SVG paths that fill a box. An aircraft far off its route is in view too. */
+export function drawRoute(from: Point, to: Point, aircraft: Point | null, width: number, height: number) {
+  const route = { type: 'LineString' as const, coordinates: [lonLat(from), lonLat(to)] };
+  const inView: GeoPermissibleObjects = {
+    type: 'GeometryCollection',
+    geometries: [route, { type: 'Point', coordinates: lonLat(aircraft ?? to) }],
+  };
+  const [middleLon] = geoInterpolate(lonLat(from), lonLat(to))(0.5);
   const projection = geoMercator()
     .rotate([-middleLon, 0])
     .fitExtent(
@@ -60,13 +64,15 @@ export function drawRoute(from: Point, to: Point, width: number, height: number)
         [MARGIN, MARGIN],
         [width - MARGIN, height - MARGIN],
       ],
-      route,
+      inView,
     );
-  if (projection.scale() > LARGEST_SCALE)
+  if (projection.scale() > LARGEST_SCALE) {
+    const [lon = 0, lat = 0] = projection.invert?.([width / 2, height / 2]) ?? [];
     projection
-      .center([0, middleLat])
+      .center([lon - middleLon, lat])
       .translate([width / 2, height / 2])
       .scale(LARGEST_SCALE);
+  }
   const path = geoPath(
     projection.clipExtent([
       [-1, -1],
@@ -91,5 +97,10 @@ export function drawRoute(from: Point, to: Point, width: number, height: number)
   const land =
     path({ type: 'MultiPolygon', coordinates: landIn(projection, width, height).map(({ polygon }) => polygon) }) ?? '';
   projection.precision(0.1);
-  return { land, route: path(route) ?? '', ends: [place(from), place(to)] as const, placeAircraft };
+  return {
+    land,
+    route: path(route) ?? '',
+    ends: [place(from), place(to)] as const,
+    aircraft: aircraft && placeAircraft(aircraft),
+  };
 }

@@ -10,18 +10,20 @@ export interface StripProps {
   icon: IconName;
   text: string;
   tone?: Tone;
+  /** For news that must not be missed. */
+  isLoud?: boolean;
   /** With one, the whole strip is its button. */
   action?: { label: string; run: () => void };
   testID?: string;
 }
 
 /** A tinted, outlined line: a banner or a note. */
-export function Strip({ icon, text, tone = 'accent', action, testID }: StripProps) {
+export function Strip({ icon, text, tone = 'accent', isLoud, action, testID }: StripProps) {
   const style = [styles.strip, tinted(usePalette(), tone)];
   const content = (
     <>
       <Icon name={icon} size={16} color={tone} />
-      <Text type="secondary" style={styles.text}>
+      <Text type={isLoud ? 'control' : 'secondary'} style={styles.text}>
         {text}
       </Text>
       {action && (
