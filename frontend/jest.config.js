@@ -14,7 +14,10 @@ const on = (platform) => ({
     '/react-native-(reanimated|worklets)/plugin/',
     '/@react-native/babel-preset/',
   ],
-  moduleNameMapper: { '^@gyd/domain/(.*)$': '<rootDir>/../domain/$1' },
+  moduleNameMapper: {
+    '^@gyd/domain/(.*)$': '<rootDir>/../domain/$1',
+    '/airportLines$': '<rootDir>/../testing/handset/noAirports.ts',
+  },
 });
 
 module.exports = { testTimeout: 400_000, projects: [on('ios'), on('android')] };
