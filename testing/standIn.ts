@@ -68,8 +68,8 @@ export async function startStandIn(
       script = withEdit(script, rows.find((row) => row.number === number) as RawRow, edit);
       return poll();
     },
-    list(newRows: RawRow[]) {
-      rows = newRows;
+    list(newRows: RawRow[], time = now) {
+      [rows, now] = [newRows, time];
       return poll();
     },
     fail(failing = true) {

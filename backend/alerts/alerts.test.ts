@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { at, idOf, row, TOMORROW } from '../../testing/flights';
+import { at, idOf, row } from '../../testing/flights';
 import { following, headlines, kinds } from '../../testing/following';
 import { startStandIn } from '../../testing/standIn';
 

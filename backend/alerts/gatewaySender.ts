@@ -65,7 +65,7 @@ export function postToGateway(gateway: Gateway, deliveries: Delivery[]): Promise
       body: JSON.stringify({ notifications }),
       signal,
     });
-    return response.json().catch(() => null);
+    return response.json().catch(() => null) as Promise<unknown>;
   });
 }
 

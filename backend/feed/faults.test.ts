@@ -47,9 +47,9 @@ test.each([
   ]);
 });
 
-test('old flights, their history and forgotten registrations are dropped', async () => {
+test('old flights, even with an estimate in 2072, their history and forgotten registrations are dropped', async () => {
   const server = await startStandIn([first]);
-  await server.change('J2 1', { gate: 'B2' });
+  await server.change('J2 1', { gate: 'B2', revised: '2072-06-01T14:00' });
   await server.register('local:a', [idOf('J2 9')]);
   await server.moveTo(ms('12:00', '2025-06-09'));
   for (const table of ['flights', 'history', 'devices', 'follows'])
@@ -143,6 +143,23 @@ test('fetchedAt is the feed’s own time when that is older, and an older copy i
   feed.write([first], { generatedAt: at('12:00') });
   await server.moveTo(ms('10:00') + MINUTE);
   expect(await server.board()).toMatchObject([{ fetchedAt: at('10:01') }]);
+});
+
+test.each([
+  ['whose clock is 2 minutes fast', ['10:02'], '10:01:50'],
+  ['after an older copy with the same rows', ['09:59', '09:50'], '09:55'],
+])('an older copy is refused from a source %s', async (_, goodCopies, olderCopy) => {
+  const feed = feedFile([first], { generatedAt: at('09:49') });
+  const server = await startStandIn([], { env: { FEED: feed.path } });
+  for (const clock of goodCopies) {
+    feed.write([{ ...first, gate: 'B2' }], { generatedAt: at(clock) });
+    await server.poll();
+  }
+  const board = await server.board();
+  feed.write([first], { generatedAt: at(olderCopy) });
+  await server.moveTo(ms('10:00:10'));
+  expect([await server.board(), (await server.health()).lastError]).toEqual([board, expect.stringContaining('older')]);
+  expect(board).toMatchObject([{ gate: 'B2', fetchedAt: expect.stringMatching(/T05:59|T06:00/) }]);
 });
 
 test('demo flights never reach a real source’s board, and real ones survive a demo run', async () => {
