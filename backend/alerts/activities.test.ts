@@ -18,7 +18,13 @@ async function withActivity(fields = {}) {
     return gateway.received.map((it) => ({ ...it, card: JSON.parse(it['content-state'].props).flight }));
   };
   await register('en');
-  return { server, register, after, first: await after(server.poll()), change: (edit) => server.change('J2 075', edit) };
+  return {
+    server,
+    register,
+    after,
+    first: await after(server.poll()),
+    change: (edit) => server.change('J2 075', edit),
+  };
 }
 
 test('an activity gets its card at once, then every change to it, and its end at departure', async () => {

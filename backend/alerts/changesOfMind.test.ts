@@ -30,7 +30,12 @@ test.each([
     ['gate', 'time', 'gate'],
   ],
   ['departed, then a blank status', left, [status(null), { gate: 'B2' }], []],
-  ['a landing that only the actual time shows', { ...arrival, status: 'delayed' }, [{ actual: at('14:15') }, {}], ['landed']],
+  [
+    'a landing that only the actual time shows',
+    { ...arrival, status: 'delayed' },
+    [{ actual: at('14:15') }, {}],
+    ['landed'],
+  ],
   [
     'landed → en route → landed',
     arrival,

@@ -121,13 +121,14 @@ export function createDispatcher({ db, cache, clock, log, senders, maySend }: Pa
   /** While this fails, as on a full disk, nothing more is sent, and so nothing is sent twice. */
   async function saveOutcomes() {
     const outcomes = [...unsaved];
-    if (outcomes.length === 0) return;
-    await db.transaction().execute(async (tx) => {
-      for (const { save } of outcomes) await save(tx);
-    });
+    if (outcomes.length > 0) {
+      await db.transaction().execute(async (tx) => {
+        for (const { save } of outcomes) await save(tx);
+      });
+    }
     unsaved.splice(0, outcomes.length);
     for (const { follows } of outcomes) for (const follow of follows) taken.delete(keyOf(follow));
-    if (fault.current && hasSentSinceFault && !(await isAnyRetryWaiting(db))) fault.recovered();
+    if (fault.current && hasSentSinceFault && taken.size === 0 && !(await isAnyRetryWaiting(db))) fault.recovered();
   }
 
   /** Saving and taking share one queue, so that no follower is taken with what they were told before the last send. */

@@ -13,7 +13,9 @@ const rowsAt = (gate) => [row('J2 1', { gate }), row('J2 2', { gate })];
 async function setUp(followers, env = {}) {
   const gateway = await startGateway();
   const server = await startStandIn(rowsAt('A5'), { env: { PUSH_GATEWAY_URL: gateway.url, ...env } });
-  const follows = followers.map((it) => [it].flat()).map(([token, number = 'J2 1']) => ({ token, flightId: idOf(number) }));
+  const follows = followers
+    .map((it) => [it].flat())
+    .map(([token, number = 'J2 1']) => ({ token, flightId: idOf(number) }));
   await addFollowers(server.db, follows, server.clock());
   return {
     gateway,

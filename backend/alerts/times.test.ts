@@ -73,18 +73,21 @@ test.each([
 
 test('tomorrow’s cancellation does not read like tonight’s', async () =>
   expect(await (await following(scheduled('22:00', TOMORROW))).after({ status: 'cancelled' })).toMatchObject([
-    { body: 'The flight is cancelled. 22:00 tomorrow (Baku time)' },
+    { body: 'The flight is cancelled. Tomorrow 22:00 (Baku time)' },
   ]));
 
 test.each([
   ['dep', [true, false, false]],
   ['arr', [true, false, true]],
-])('14:40, then 14:46, 14:55 and 14:48 are all told and in the history, for a %s quietly as %j', async (direction, quiet) => {
-  const { server, id, after } = await following({ direction, ...revised('14:40') });
-  const clocks = ['14:46', '14:55', '14:48'];
-  expect((await after(...clocks.map((clock) => revised(clock)))).map((message) => message.quiet)).toEqual(quiet);
-  expect((await server.history(id)).map(({ to }) => to).reverse()).toEqual(clocks.map((clock) => at(clock)));
-});
+])(
+  '14:40, then 14:46, 14:55 and 14:48 are all told and in the history, for a %s quietly as %j',
+  async (direction, quiet) => {
+    const { server, id, after } = await following({ direction, ...revised('14:40') });
+    const clocks = ['14:46', '14:55', '14:48'];
+    expect((await after(...clocks.map((clock) => revised(clock)))).map((message) => message.quiet)).toEqual(quiet);
+    expect((await server.history(id)).map(({ to }) => to).reverse()).toEqual(clocks.map((clock) => at(clock)));
+  },
+);
 
 test.each([
   ['6 hours ahead', scheduled('16:00'), false],

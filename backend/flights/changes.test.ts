@@ -60,7 +60,9 @@ test('the second failed read in a row is news, and so is the next good one', asy
 test('a request is held no longer than its data stays fresh', async () => {
   const feed = feedFile(ROWS, { generatedAt: at('09:57:01') });
   const { hold } = await setUp({ env: { FEED: feed.path } });
-  expect(await Promise.race([(await hold()).reply, sleep(10_000, null, { ref: false })])).toMatchObject({ flights: [] });
+  expect(await Promise.race([(await hold()).reply, sleep(10_000, null, { ref: false })])).toMatchObject({
+    flights: [],
+  });
 });
 
 test('when every arrival vanishes, only those boards go stale, and departures still alert', async () => {
@@ -73,7 +75,10 @@ test('when every arrival vanishes, only those boards go stale, and departures st
   expect(await server.board('today', 'arr')).toMatchObject([{ fetchedAt: at('10:00'), unconfirmedSince: null }]);
   expect(await server.health()).toMatchObject({ status: 'stale', lastError: 'the source lists no arrivals' });
   await server.list(ROWS.with(0, { ...ROWS[0], gate: 'B2' }));
-  expect([await headerOf('x-fresh-for', 'arr'), await server.messages('local:a')]).toMatchObject([180, [{ kind: 'gate' }]]);
+  expect([await headerOf('x-fresh-for', 'arr'), await server.messages('local:a')]).toMatchObject([
+    180,
+    [{ kind: 'gate' }],
+  ]);
 });
 
 test.each([

@@ -79,7 +79,7 @@ export function wordAlert(
   const facts = change.kind === 'time' ? placeFacts(words, flight) : flightFacts(words, flight, now);
   return {
     title: withDemoLabel(words, flight, flightTitle(words, flight)),
-    body: `${headline} ${facts.join(' · ')}`,
+    body: `${headline} ${facts.join(' · ').replace(/^./, (first) => first.toUpperCase())}`,
     headline,
   };
 }
