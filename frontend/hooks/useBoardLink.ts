@@ -5,7 +5,7 @@ import { bakuDate, readDay } from '@gyd/domain/time';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 import { useBoardChoice } from '../stores/boardChoice';
-import { boardKey, boardsAround, useFlights } from '../stores/flights';
+import { currentBoardKeys, useFlights } from '../stores/flights';
 import { chooseTerminal, useSettings } from '../stores/settings';
 
 let stopLooking = () => {};
@@ -17,9 +17,7 @@ function openTerminal(text: string) {
   const building = foldTerminal(text);
   if (!building) return;
   const look = () => {
-    const boards = boardsAround(bakuDate(Date.now())).map(
-      ({ date, direction }) => useFlights.getState().boards[boardKey(date, direction)],
-    );
+    const boards = currentBoardKeys().map((key) => useFlights.getState().boards[key]);
     if (
       isKnownBuilding(
         building,

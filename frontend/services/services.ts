@@ -1,3 +1,4 @@
+import type { Clock } from '@gyd/domain/time';
 import type { Widgets } from '../widgets/widgets';
 import type { Api } from './api/transport';
 import type { PushService } from './push/pushService';
@@ -16,12 +17,18 @@ export interface Device {
   appVersion: string;
   languages: (string | null)[];
   isInForeground(): boolean;
+  /** The system's opinion. It only names the cause of a failed request, and never keeps one from being made. */
+  isOnline: () => Promise<boolean>;
   /** Fires on a return to the foreground, and when the connection comes or goes. */
   onWake(handler: () => void): Unsubscribe;
+  /** Fires on leaving the foreground. */
+  onSleep(handler: () => void): Unsubscribe;
 }
 
 export interface Services {
   api: Api;
+  /** The device's own, which may be wrong. `currentTime` corrects it. */
+  clock: Clock;
   push: PushService;
   storage: KeyValueStorage;
   device: Device;

@@ -1,20 +1,32 @@
 import { bakuDate, MINUTE, SECOND } from '@gyd/domain/time';
 import { create } from 'zustand';
+import { services } from '../services/services';
 
 const TICK = 10 * SECOND;
+/** A difference this small is the reply's time on its way, not a wrong clock. */
+const TRAVEL_TIME = 2 * SECOND;
 
-export const currentTime = (): number => Date.now();
+/** How far the server's clock is ahead of the device's. */
+export const useClockOffset = create(() => ({ offset: 0 }));
 
-export const useClock = create(() => ({ now: currentTime() }));
+/** The time by the server's clock. */
+export const currentTime = (): number => services.clock() + useClockOffset.getState().offset;
+
+export const useClock = create(() => ({ now: 0 }));
 
 export const tick = () => useClock.setState({ now: currentTime() });
+
+export function noteServerTime(time: number): void {
+  if (Math.abs(time - currentTime()) > TRAVEL_TIME) useClockOffset.setState({ offset: time - services.clock() });
+  tick();
+}
 
 /** Ticks on the clock's own ten seconds, so that a minute or a day turns on time. */
 export function runClock(): () => void {
   let timer: ReturnType<typeof setTimeout>;
   (function next() {
     tick();
-    timer = setTimeout(next, TICK - (Date.now() % TICK));
+    timer = setTimeout(next, TICK - (currentTime() % TICK));
   })();
   return () => clearTimeout(timer);
 }

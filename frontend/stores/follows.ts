@@ -25,6 +25,14 @@ export function removeFollows(ids: string[]): void {
   useFollows.setState(({ follows }) => ({ follows: follows.filter(({ flightId }) => !ids.includes(flightId)) }));
 }
 
+/** The server found two flights to be one. */
+export function moveFollow(from: string, to: string): void {
+  if (followedIds().includes(to)) return removeFollows([from]);
+  useFollows.setState(({ follows }) => ({
+    follows: follows.map((follow) => (follow.flightId === from ? { ...follow, flightId: to } : follow)),
+  }));
+}
+
 /** Sets one field of every follow, and leaves the store alone when that changes nothing. */
 export function markFollows<Field extends keyof FollowedFlight>(
   field: Field,

@@ -26,7 +26,7 @@ test('the app talks only to our backend, and registers only language, version an
     })),
   );
   expect(new Set(app.apiRequests().flatMap(({ url }) => [...url.searchParams.keys()]))).toEqual(
-    new Set(['day', 'direction', 'place']),
+    new Set(['day', 'direction', 'since', 'place']),
   );
   expect([await page.context().cookies(), app.server.logs]).toEqual([[], []]);
 });

@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { at, idOf, ms, row, TODAY, TOMORROW } from '../../../testing/flights';
+import { at, idOf, ms, row, TOMORROW } from '../../../testing/flights';
 import { launch, newPhone } from '../../../testing/phone';
 import { startStandIn } from '../../../testing/standIn';
 
@@ -10,7 +10,7 @@ async function setUp(conditions = {}) {
   const server = await startStandIn([row('J2 1', { gate: 'A5' }), row('J2 2')]);
   const phone = { ...newPhone(), ...conditions };
   const app = await launch(phone, server);
-  await app.refreshShownBoard(TODAY, 'dep');
+  await app.refreshNow();
   const registered = () => app.useFollows.getState().follows.map((follow) => follow.serverRegistered);
   return { server, phone, app, registered };
 }
@@ -85,9 +85,9 @@ test('a follow expires 24 h after the flight’s last known time, even offline',
   const { server, phone, app } = await setUp();
   await app.follow(ONE);
   await server.change('J2 1', { status: 'departed', actual: at('14:10') });
-  await app.refreshFollowed();
+  await app.refreshNow();
   phone.isOnline = false;
-  const followsAt = async (clock) => (await server.moveTo(ms(clock, TOMORROW)), app.dropExpired(), app.followedIds());
+  const followsAt = async (clock) => (await server.moveTo(ms(clock, TOMORROW)), app.endOldFollows(), app.followedIds());
   expect([await followsAt('14:09'), await followsAt('14:10')]).toEqual([[ONE], []]);
 });
 
@@ -100,7 +100,7 @@ test('a push that wakes the app refreshes the flight, and shows only if its swit
   const woken = await launch(phone, server);
   for (const message of await server.messages('ios:one')) await woken.emit(message);
   expect(phone.presented).toMatchObject([{ kind: 'time' }]);
-  expect(woken.useFlights.getState().watched[ONE]).toMatchObject({
+  expect(woken.held(ONE)).toMatchObject({
     flight: { gate: 'B2' },
     history: [{ field: 'gate' }, { field: 'time' }],
   });

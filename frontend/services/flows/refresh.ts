@@ -1,105 +1,143 @@
-import type { Direction } from '@gyd/domain/flights/flight';
-import { isStillToCome } from '@gyd/domain/flights/relevance';
-import { addDays, type BakuDate, bakuDate, MINUTE, SECOND } from '@gyd/domain/time';
-import { tick } from '../../stores/clock';
+import { staleAfter, type Stamp } from '@gyd/domain/api/freshness';
+import type { ReplyOf } from '@gyd/domain/api/routes';
+import { DIRECTIONS } from '@gyd/domain/flights/flight';
+import { bakuDate, dateOfDay } from '@gyd/domain/time';
+import { useBoardChoice } from '../../stores/boardChoice';
+import { currentTime, noteServerTime } from '../../stores/clock';
 import { noteOutcome, useConnection } from '../../stores/connection';
+import { doubtAbout } from '../../stores/dataState';
 import {
   boardKey,
-  boardsAround,
-  keep,
-  receiveBoard,
-  type Received,
-  receiveFlight,
-  receiveHistory,
+  currentBoardKeys,
+  isRevised,
+  keyOfFlight,
+  parseBoardKey,
+  stampOf,
   useFlights,
 } from '../../stores/flights';
-import { followedIds, removeFollows } from '../../stores/follows';
+import { followedIds, moveFollow } from '../../stores/follows';
+import { keepOnly, type Reply, takeIn, takeInHistory } from '../../stores/intake';
+import { useOpenFlights } from '../../stores/openFlights';
 import type { Result } from '../api/transport';
 import { services } from '../services';
 
-const CACHE_AHEAD_EVERY = 10 * MINUTE;
+const heldStamp = (key: string) => stampOf(useFlights.getState(), key);
+const failureOf = (key: string) => useConnection.getState().failures[key];
+const wantedIds = () => [...followedIds(), ...useOpenFlights.getState().ids];
+/** The followed and open flights that no held board keeps fresh. */
+const loneIds = () => [...new Set(wantedIds())].filter((id) => keyOfFlight(useFlights.getState(), id) === id);
+const wantedKeys = () => [...currentBoardKeys(), ...loneIds()];
+const isUnrevised = (key: string) => !isRevised(useFlights.getState(), key);
+const doubtOf = (key: string) => doubtAbout({ stamp: heldStamp(key), failure: failureOf(key) }, currentTime());
+/** That a flight does not exist is an answer, which asking again sooner would not change. */
+const answerableKeys = () => wantedKeys().filter((key) => failureOf(key) !== 'missing');
 
-let requests = 0;
-const latestAnswered = new Map<string, number>();
+export const isAllLive = () => !answerableKeys().some(doubtOf);
 
-/** Replies can overtake each other. Only one asked for later than the last one taken may speak for a board or flight. */
-function startRequest(): (key: string) => boolean {
-  const request = ++requests;
-  return (key) => request >= (latestAnswered.get(key) ?? 0) && Boolean(latestAnswered.set(key, request));
+/** Whether something lacks that a stream of changes would not bring. */
+export const needsLoading = () =>
+  answerableKeys().some((key) => isUnrevised(key) || failureOf(key) || doubtOf(key) === 'updating');
+
+export const dropUnwanted = () => keepOnly([...currentBoardKeys(), ...wantedIds()]);
+
+function receive(reply: Reply) {
+  noteServerTime(reply.stamp.servedAt);
+  takeIn(reply);
 }
 
-/** When the backend turns from demo data to real or back, nothing of the other kind stays on a board. */
-function noteSource(demo: boolean) {
-  const { watched, demo: was } = useFlights.getState();
-  if (demo === was) return;
-  removeFollows(Object.keys(watched).filter((id) => watched[id]?.flight.demo && !demo));
-  useFlights.setState({ demo, boards: {}, watched: keep(watched, (_, { flight }) => demo || !flight.demo) });
-}
-
-/** Notes how a request for flights went. A reply that does not say how fresh it is counts as an error. */
-function accept<Value>(key: string, result: Result<Value>): { value: Value; received: Received } | null {
-  if (!result.ok || !result.freshness) return noteOutcome(key, result.ok ? 'error' : result.failure) ?? null;
-  noteSource(result.freshness.demo);
-  noteOutcome(key, undefined);
-  tick();
-  return { value: result.value, received: { freshness: result.freshness, receivedAt: Date.now() } };
-}
-
-/** False for data that came stale; otherwise the time until it will be. */
-const freshFor = ({ freshness, receivedAt }: Received) =>
-  freshness.staleAt > receivedAt && freshness.staleAt - receivedAt + SECOND;
-
-async function refreshBoard(date: BakuDate, direction: Direction): Promise<boolean | number> {
-  const key = boardKey(date, direction);
-  const isNewest = startRequest();
-  const result = await services.api('board', { day: date, direction });
-  if (!isNewest(key)) return true;
-  const reply = accept(key, result);
-  if (!reply) return false;
-  // The server never drops a day's flights, so a board that was full and comes back empty is a fault.
-  if (reply.value.length === 0 && useFlights.getState().boards[key]?.flights.length)
-    return noteOutcome(key, 'error') ?? false;
-  receiveBoard(key, reply.value, reply.received, isNewest);
-  return freshFor(reply.received);
-}
-
-function cacheAhead(shownKey: string) {
-  const now = Date.now();
-  const today = bakuDate(now);
-  for (const { date, direction } of boardsAround(today)) {
-    const key = boardKey(date, direction);
-    const board = useFlights.getState().boards[key];
-    const isDue =
-      !board || Math.abs(now - board.receivedAt) >= CACHE_AHEAD_EVERY || useConnection.getState().failures[key];
-    // Today's board tells of yesterday's flights that are still to come.
-    const isOnShow =
-      shownKey === boardKey(today, direction) &&
-      date === addDays(today, -1) &&
-      board?.flights.some((it) => isStillToCome(it, now));
-    if (key !== shownKey && (isDue || isOnShow)) void refreshBoard(date, direction);
+/** Takes changes in, and ends the failure of all that they bring up to date. */
+export function receiveChanges({ flights, boards }: ReplyOf<'changes'>, ofReply: Stamp, since: number): void {
+  for (const direction of DIRECTIONS) {
+    const { fetchedAt, freshFor } = boards[direction];
+    const stamp = { ...ofReply, fetchedAt, staleAt: staleAfter(ofReply.servedAt, freshFor) };
+    receive({ direction, since, stamp, flights: flights.filter((flight) => flight.direction === direction) });
+    for (const key of wantedKeys()) if (heldStamp(key) === stamp) noteOutcome(key, undefined);
   }
 }
 
-/** Refreshes the board in view, and after it the other five if they are due. */
-export async function refreshShownBoard(date: BakuDate, direction: Direction): Promise<boolean | number> {
-  const outcome = await refreshBoard(date, direction);
-  if (!useConnection.getState().failures[boardKey(date, direction)]) cacheAhead(boardKey(date, direction));
-  return outcome;
+/** Notes a failure, but not on what another reply has spoken for since this function was called. */
+function failureNoter(keys: string[]) {
+  const before = keys.map(heldStamp);
+  return (result: Result<unknown>) =>
+    keys.forEach((key, index) => {
+      if (heldStamp(key) === before[index]) noteOutcome(key, result.ok ? 'error' : result.failure);
+    });
 }
 
-export async function refreshFlight(id: string): Promise<boolean | number> {
-  const isNewest = startRequest();
-  const [result, history] = await Promise.all([services.api('flight', { id }), services.api('history', { id })]);
-  if (!isNewest(id)) return true;
-  const reply = accept(id, result);
-  if (!reply) return false;
-  receiveFlight(reply.value, reply.received);
-  if (!history.ok) return false;
-  if (useFlights.getState().watched[id]?.flight.demo === reply.value.demo) receiveHistory(id, history.value);
-  return freshFor(reply.received);
+async function loadBoard(key: string): Promise<Result<unknown>> {
+  const { date, direction } = parseBoardKey(key);
+  const noteFailure = failureNoter([key]);
+  const result = await services.api('board', { day: date, direction });
+  if (result.ok && result.stamp && !emptiesUnchanged(key, result.value, result.stamp)) {
+    noteOutcome(key, undefined);
+    receive({ date, direction, stamp: result.stamp, flights: result.value });
+    return result;
+  }
+  noteFailure(result);
+  return result.ok ? { ok: false, failure: 'error' } : result;
 }
 
-export async function refreshFollowed(): Promise<boolean | number> {
-  const outcomes = await Promise.all(followedIds().map(refreshFlight));
-  return !outcomes.includes(false) && Math.min(Infinity, ...outcomes.filter((outcome) => typeof outcome === 'number'));
+/** A board can lose its last flight, but not while the revision stands still. */
+function emptiesUnchanged(key: string, flights: unknown[], { revision }: Stamp): boolean {
+  const board = useFlights.getState().boards[key];
+  return flights.length === 0 && board?.stamp.revision === revision && board.flights.length > 0;
+}
+
+/** For a device whose date is so wrong that the server has no board for it. */
+async function askTheTime() {
+  const result = await services.api('board', { day: 'today', direction: 'dep' });
+  if (result.ok && result.stamp) noteServerTime(result.stamp.servedAt);
+}
+
+export async function loadFlight(id: string): Promise<boolean> {
+  const noteFailure = failureNoter([id]);
+  const result = await services.api('flight', { id });
+  if (!result.ok || !result.stamp) return noteFailure(result) ?? false;
+  const flight = result.value;
+  receive({ direction: flight.direction, stamp: result.stamp, flights: [flight] });
+  noteOutcome(id, useFlights.getState().flights.get(flight.id)?.flight.demo === flight.demo ? undefined : 'missing');
+  if (flight.id !== id) {
+    moveFollow(id, flight.id);
+    useOpenFlights.setState(({ mergedInto }) => ({ mergedInto: { ...mergedInto, [id]: flight.id } }));
+  }
+  return true;
+}
+
+export async function loadHistory(id: string): Promise<boolean> {
+  const result = await services.api('history', { id });
+  if (result.ok && result.stamp) takeInHistory(id, result.value, result.stamp.demo);
+  return result.ok;
+}
+
+export async function refreshFlight(id: string): Promise<void> {
+  if (await loadFlight(id)) await loadHistory(id);
+}
+
+/**
+ * Loads the two boards of the day in view, and then whatever their revision does not vouch for. Gives that revision,
+ * or undefined when the server did not answer.
+ */
+export async function refreshAll(): Promise<number | undefined> {
+  const before = new Set(wantedKeys().map(heldStamp));
+  const isBehind = (key: string) => isUnrevised(key) || failureOf(key) || before.has(heldStamp(key));
+  const noteFailure = failureNoter(answerableKeys());
+  const date = dateOfDay(useBoardChoice.getState().day, bakuDate(currentTime()));
+  const first = DIRECTIONS.map((direction) => boardKey(date, direction));
+
+  const results = await Promise.all(first.map(loadBoard));
+  const revisions = results.flatMap((result) => (result.ok && result.stamp ? result.stamp.revision : []));
+  if (revisions.length === 0) {
+    results.forEach(noteFailure);
+    if (results.some((result) => !result.ok && result.code === 'day_out_of_range')) await askTheTime();
+    return undefined;
+  }
+  await Promise.all(
+    currentBoardKeys()
+      .filter((key) => !first.includes(key) && isBehind(key))
+      .map(loadBoard),
+  );
+  await Promise.all(loneIds().filter(isBehind).map(loadFlight));
+  const { flights } = useFlights.getState();
+  for (const id of followedIds()) if (flights.get(id)?.history === null) void loadHistory(id);
+  return Math.min(...revisions);
 }

@@ -7,8 +7,8 @@ const REFRESH_EVERY = MINUTE;
 const FRESH_ENOUGH = 10 * SECOND;
 const succeededAt = new WeakMap<Job, number>();
 
-/** False when it failed; a number to run again in that many ms, if that is sooner than usual. */
-export type Job = () => Promise<boolean | number>;
+/** Tells whether it worked. */
+export type Job = () => Promise<boolean>;
 
 /**
  * Runs a job now and then every minute; after a failure, in 30, 60 and then every 120 s; and at once when the app
@@ -23,16 +23,14 @@ export function keepFresh(job: Job, { every = REFRESH_EVERY, isResuming = false 
   async function run() {
     clearTimeout(timer);
     const thisRun = ++latestRun;
-    const outcome = await job();
-    succeededAt.set(job, outcome === false ? 0 : Date.now());
+    const hasWorked = await job();
+    succeededAt.set(job, hasWorked ? services.clock() : 0);
     if (thisRun !== latestRun) return;
-    failures = outcome === false ? Math.min(failures + 1, RETRY_AFTER.length) : 0;
-    const wait =
-      RETRY_AFTER[failures - 1] ?? (typeof outcome === 'number' && outcome > 0 ? Math.min(outcome, every) : every);
-    timer = setTimeout(() => services.device.isInForeground() && void run(), wait);
+    failures = hasWorked ? 0 : Math.min(failures + 1, RETRY_AFTER.length);
+    timer = setTimeout(() => services.device.isInForeground() && void run(), RETRY_AFTER[failures - 1] ?? every);
   }
 
-  const rest = (succeededAt.get(job) ?? 0) + FRESH_ENOUGH - Date.now();
+  const rest = (succeededAt.get(job) ?? 0) + FRESH_ENOUGH - services.clock();
   if (isResuming && rest > 0) timer = setTimeout(() => void run(), Math.min(rest, FRESH_ENOUGH));
   else void run();
   const stopWaking = services.device.onWake(() => void run());

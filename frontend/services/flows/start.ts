@@ -7,10 +7,8 @@ import { currentWords, useSettings } from '../../stores/settings';
 import { services, type Services } from '../services';
 import { restoreAndKeepStores } from '../storage/persist';
 import { receiveAlert } from './alerts';
-import { dropExpired } from './following';
-import { refreshFollowed } from './refresh';
+import { keepLive } from './live';
 import { keepRegistered } from './registration';
-import { keepFresh } from './schedule';
 import { syncWidgets } from './widgets';
 
 export const useIsRestored = create(() => false);
@@ -29,6 +27,7 @@ export async function startApp(adapters: Services): Promise<void> {
   Object.assign(services, adapters);
   services.push.onMessage((message) => restored.then(() => receiveAlert(message)));
   await restoreAndKeepStores();
+  tick();
   applySettings();
   useSettings.subscribe(applySettings);
   useIsRestored.setState(true);
@@ -41,13 +40,7 @@ export function runWhileOpen(): () => void {
     services.device.onWake(tick),
     keepRegistered(),
     ...[useFollows, useSettings, useFlights].map((store) => store.subscribe(() => void syncWidgets())),
-    keepFresh(async () => {
-      // The refresh comes first: a flight that looks long gone may only have been put off by a day.
-      const outcome = await refreshFollowed();
-      dropExpired();
-      void syncWidgets();
-      return outcome;
-    }),
+    keepLive(),
   ];
   return () => stops.forEach((stop) => stop());
 }

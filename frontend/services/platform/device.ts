@@ -5,20 +5,26 @@ import { AppState } from 'react-native';
 import type { Device } from '../services';
 import { createSignal } from '../signal';
 
-const wake = createSignal();
+const [wake, sleep] = [createSignal(), createSignal()];
 let wasConnected: boolean | null = null;
 
-// Left alone, NetInfo probes a Google host. It is only a hint to try the backend: requests decide what is offline.
+// Left alone, NetInfo probes a Google host. It is only a hint: the backend is tried whatever it says.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 NetInfo.addEventListener(({ isConnected }) => {
   if (wasConnected !== null && isConnected !== wasConnected) void wake.emit();
   wasConnected = isConnected;
 });
-AppState.addEventListener('change', (state) => state === 'active' && void wake.emit());
+AppState.addEventListener('change', (state) => void (state === 'active' ? wake : sleep).emit());
 
 export const device: Device = {
   appVersion: Constants.expoConfig?.version ?? '0',
   languages: getLocales().map(({ languageCode }) => languageCode),
   isInForeground: () => AppState.currentState === 'active',
+  isOnline: () =>
+    NetInfo.refresh().then(
+      ({ isConnected }) => isConnected !== false,
+      () => true,
+    ),
   onWake: wake.on,
+  onSleep: sleep.on,
 };

@@ -1,21 +1,24 @@
 import type { AlertMessage } from '@gyd/domain/alerts/alert';
-import { MINUTE, SECOND, toMs } from '@gyd/domain/time';
+import { oneAtATime } from '@gyd/domain/oneAtATime';
+import { MINUTE, toMs } from '@gyd/domain/time';
 import * as z from 'zod/mini';
+import { currentTime } from '../../stores/clock';
+import { keepFresh } from '../flows/schedule';
 import type { Services } from '../services';
-import { createSignal } from '../signal';
+import { createSignal, type Unsubscribe } from '../signal';
 import { readRecord, writeRecord } from '../storage/records';
 import type { Permission, PushService } from './pushService';
 
-const READ_EVERY = 2 * SECOND;
-const READ_AFTER_FAILURE = 30 * SECOND;
 /** An alert older than this when the page comes back is history, not news. */
 const NEWS_FOR = 15 * MINUTE;
 
 const installSchema = z.object({ token: z.string(), lastSeen: z.nullable(z.string()) });
 
 export interface LocalPushParts extends Pick<Services, 'api' | 'device'> {
-  /** No messages are asked for until the server knows the token. */
+  /** No messages are asked for unless the server may know the token. */
   isRegistered: () => boolean;
+  /** Fires when a followed flight has changed, or may have. */
+  onNews: (handler: () => void) => Unsubscribe;
 }
 
 function newToken(): string {
@@ -24,10 +27,10 @@ function newToken(): string {
 }
 
 /** Has one fixed token for each install, and reads what the server's local sender recorded for it. */
-export function createLocalPush({ api, device, isRegistered }: LocalPushParts, permission: () => Permission) {
+export function createLocalPush({ api, isRegistered, onNews }: LocalPushParts, permission: () => Permission) {
   const messages = createSignal<AlertMessage>();
   let install: z.infer<typeof installSchema> | undefined;
-  let nextReadAt = 0;
+  let stopTrying = () => {};
 
   /** Read from storage each time, since another tab shares it. */
   async function currentInstall() {
@@ -37,21 +40,25 @@ export function createLocalPush({ api, device, isRegistered }: LocalPushParts, p
     return install;
   }
 
-  async function readMessages() {
-    if (!isRegistered() || !device.isInForeground() || Date.now() < nextReadAt) return;
-    nextReadAt = Date.now() + READ_AFTER_FAILURE;
+  const readMessages = oneAtATime(async () => {
     const { token, lastSeen } = await currentInstall();
     const result = await api('messages', { token });
-    if (!result.ok) return;
+    if (!result.ok) return false;
     const unseen = result.value.slice(result.value.findIndex(({ id }) => id === lastSeen) + 1);
     const newest = unseen.at(-1);
     if (newest) await writeRecord('localPush', (install = { token, lastSeen: newest.id }));
-    nextReadAt = 0;
-    for (const message of unseen) if (Date.now() - toMs(message.at) < NEWS_FOR) void messages.emit(message);
-  }
+    for (const message of unseen) if (currentTime() - toMs(message.at) < NEWS_FOR) void messages.emit(message);
+    return true;
+  });
 
-  const timer = setInterval(() => void readMessages(), READ_EVERY);
-  device.onWake(() => (nextReadAt = 0));
+  onNews(() => {
+    stopTrying();
+    if (!isRegistered()) return;
+    const stop = (stopTrying = keepFresh(async () => {
+      if (await readMessages()) stop();
+      return false;
+    }));
+  });
 
   const service: PushService = {
     requestPermission: () => Promise.resolve(permission()),
@@ -64,5 +71,5 @@ export function createLocalPush({ api, device, isRegistered }: LocalPushParts, p
     // Making the token at launch keeps two tabs from each making their own at a first follow.
     configure: () => void currentInstall(),
   };
-  return { ...service, emit: messages.emit, stop: () => clearInterval(timer) };
+  return { ...service, emit: messages.emit, stop: () => stopTrying() };
 }

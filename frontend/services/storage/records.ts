@@ -1,8 +1,7 @@
 import type * as z from 'zod/mini';
 import { services } from '../services';
+import { migrate, VERSION } from './migrations';
 
-/** Goes up when a stored form changes; `readRecord` must then turn every older one into the new. */
-const VERSION = 1;
 const PREFIX = 'gyd/';
 
 export const keyOf = (name: string) => PREFIX + name;
@@ -10,8 +9,11 @@ export const keyOf = (name: string) => PREFIX + name;
 /** Undefined for a record that is absent or damaged. Each has a key of its own, so damage to one costs only that one. */
 export async function readRecord<T>(name: string, schema: z.ZodMiniType<T>): Promise<T | undefined> {
   try {
-    const stored = JSON.parse((await services.storage.getItem(keyOf(name))) ?? '') as { data: unknown };
-    return schema.parse(stored.data);
+    const stored = JSON.parse((await services.storage.getItem(keyOf(name))) ?? '') as {
+      version: number;
+      data: unknown;
+    };
+    return schema.parse(migrate(name, stored.version, stored.data));
   } catch {
     return undefined;
   }
