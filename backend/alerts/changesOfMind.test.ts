@@ -182,3 +182,13 @@ test('after 10 hours down, only what still matters is told', async () => {
   await server.moveTo(ms('20:10'));
   expect((await server.messages('local:a')).map(({ title }) => title.slice(0, 4)).sort()).toEqual(['J2 3', 'J2 4']);
 });
+
+test('a delayed flight that is cancelled between far-apart reads is told, though its row goes back to its first time', async () => {
+  const { server, after } = await following({ scheduled: at('12:00') });
+  await after({ scheduled: at('15:30'), status: 'delayed' });
+  await server.fail();
+  await after({ scheduled: at('12:00'), status: 'cancelled' });
+  await server.moveTo(ms('16:00'));
+  await server.fail(false);
+  expect(kinds(await after())).toEqual(['time', 'cancelled']);
+});

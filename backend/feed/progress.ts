@@ -67,5 +67,7 @@ export function nextProgress(
   const canKeepSchedule = outcomeOf(next) === 'pending' && next.status !== 'delayed' && times.readAt <= toMs(scheduled);
   if (row.revised === null && scheduled === known.scheduled && !canKeepSchedule) next.revised = known.revised;
   const hadFinished = outcomeOf(known) === outcomeOf(next) && known.finishedAt;
-  return { ...next, finishedAt: hadFinished || finishedAt(next, times) };
+  // A cancelled row may go back to its first time, but the flight was on until its last one.
+  const wasOnUntil = Math.max(times.previousReadAt, outcomeOf(next) === 'calledOff' ? toMs(expectedTime(known)) : 0);
+  return { ...next, finishedAt: hadFinished || finishedAt(next, { ...times, previousReadAt: wasOnUntil }) };
 }

@@ -76,3 +76,6 @@ test('whatever the source says, the pill, timeline, map and folding agree on whe
     }),
   );
 });
+
+test('the timeline gives no time to a flight that is no longer listed', () =>
+  expect(timelineOf(flight('J2 1', {}, { unconfirmedSince: at('10:00') })).at(-1).time).toBeNull());

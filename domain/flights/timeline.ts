@@ -27,7 +27,7 @@ export function timelineOf(flight: Flight): TimelineStep[] {
   const times: Partial<Record<Phase, string | null>> = {
     checkin_open: flight.checkInOpen,
     boarding: flight.boardingStart,
-    [operated]: outcome === 'operated' ? flight.actual : shownTime(flight),
+    [operated]: outcome === 'operated' ? flight.actual : phase === 'unconfirmed' ? null : shownTime(flight),
   };
   return steps.map((status, index) => ({ status, reached: index <= reached, time: times[status] ?? null }));
 }
