@@ -1,4 +1,4 @@
-import { copyFileSync, readdirSync } from 'node:fs';
+import { copyFileSync, existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { idOf, ms } from '../../testing/flights';
@@ -7,7 +7,9 @@ import { scratchFolder } from '../../testing/scratch';
 import { startStandIn } from '../../testing/standIn';
 import { SQLITE_FILE } from './sqlite';
 
-test.each(readdirSync('testing/released'))('the database of release %s opens whole', async (release) => {
+const releases = readdirSync('testing/released').filter((it) => existsSync(join('testing/released', it, SQLITE_FILE)));
+
+test.each(releases)('the database of release %s opens whole', async (release) => {
   const [DATA_DIR, gateway] = [scratchFolder(), await startGateway()];
   copyFileSync(join('testing/released', release, SQLITE_FILE), join(DATA_DIR, SQLITE_FILE));
   const server = await startStandIn([], {
