@@ -40,6 +40,7 @@ const settingsSchema = z.partial(
     APP_ID: checked((text) => /^[\w.-]+$/.test(text), 'the app’s bundle id'),
     PRIVACY_CONTACT: z.string(),
     WRITE_LIMIT_PER_MINUTE: numberFrom(1, 1_000_000_000, true),
+    STORED_FOLLOWS_LIMIT: numberFrom(1, 1_000_000_000, true),
     TRUST_PROXY: checked(
       (text) => text.split(',').every(isAddressRange),
       'addresses or CIDR ranges, with commas between',
@@ -52,7 +53,8 @@ export function readConfig(env: Record<string, string | undefined>) {
   const { data: settings, error } = settingsSchema.safeParse(Object.fromEntries(given));
   if (error)
     throw new SettingError(error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`).join('; '));
-  if (!settings.FEED && env.NODE_ENV === 'production') {
+  const isProduction = env.NODE_ENV === 'production';
+  if (!settings.FEED && isProduction) {
     throw new SettingError('FEED is required in production: official, the URL or path of a JSON feed, or demo');
   }
   const feed = settings.FEED ?? 'demo';
@@ -69,9 +71,12 @@ export function readConfig(env: Record<string, string | undefined>) {
     gatewayUrl: settings.PUSH_GATEWAY_URL,
     // gorush answers only once Apple and Google have, and a request given up on may still be delivered.
     gatewayPatience: (settings.PUSH_GATEWAY_TIMEOUT_SECONDS ?? 60) * SECOND,
+    // In development a phone's alerts are recorded, to be looked at. In production nobody would ever see them.
+    refusesPhones: isProduction && !settings.PUSH_GATEWAY_URL,
     appId: settings.APP_ID ?? DEFAULT_APP_ID,
     privacyContact: settings.PRIVACY_CONTACT,
     writesPerMinute: settings.WRITE_LIMIT_PER_MINUTE ?? 600,
+    storedFollows: settings.STORED_FOLLOWS_LIMIT ?? 250_000,
     trustProxy: settings.TRUST_PROXY,
   };
 }

@@ -40,6 +40,12 @@ export async function saveDevice(
   });
 }
 
+/** The follows of one token, or all that are stored. */
+export async function countFollows(db: Database, token?: string): Promise<number> {
+  const all = db.selectFrom('follows').select(db.fn.countAll<number>().as('count'));
+  return (await (token ? all.where('token', '=', token) : all).executeTakeFirstOrThrow()).count;
+}
+
 /** A twin's followers follow the flight that it turned out to be, and keep what they were told. */
 export async function moveFollows(tx: Database, from: string, to: string): Promise<void> {
   await tx

@@ -4,6 +4,8 @@ import { DAYS_KEPT } from '../flights/retention';
 import type { AirportState } from '../flights/state';
 import type { FeedRow, Snapshot } from './source';
 
+/** Whole days after today for which rows are taken. */
+export const DAYS_AHEAD = 2;
 const FROZEN_AFTER = HOUR;
 const SEVERAL = 3;
 
@@ -18,7 +20,7 @@ export function usableRows({ rows, skipped }: Snapshot, now: number): FeedRow[] 
     throw new Error(skipped.length > 0 ? `no row is usable (${skipped[0]})` : 'the source lists no flights');
   if (scheduledWithin(rows, now, -1, 1).length === 0)
     throw new Error('the source lists no flight of yesterday, today or tomorrow');
-  return scheduledWithin(rows, now, -DAYS_KEPT, 2);
+  return scheduledWithin(rows, now, -DAYS_KEPT, DAYS_AHEAD);
 }
 
 /** No row has changed for an hour, though several flights fell due in it. */
