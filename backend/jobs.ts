@@ -2,6 +2,7 @@ import { type Clock, DAY, MINUTE, SECOND } from '@gyd/domain/time';
 import { createDispatcher } from './alerts/dispatcher';
 import { gatewaySender } from './alerts/gatewaySender';
 import { deleteMessagesBefore, recordingSender } from './alerts/recordingSender';
+import { senderWatch } from './alerts/senderStatus';
 import type { Config } from './core/config';
 import { postgresLeadership, soleLeadership } from './core/leadership';
 import { faultReporter, type Log } from './core/log';
@@ -29,8 +30,13 @@ interface Parts {
 
 /** The work that runs by itself. Only the leading instance polls, sends and tidies; the others reload what it commits. */
 export function createJobs({ config, db, cache, source, clock, log, manual }: Parts) {
-  const leadership = config.databaseUrl ? postgresLeadership(config.databaseUrl) : soleLeadership;
-  let leads = false;
+  const leadership = config.databaseUrl
+    ? postgresLeadership(config.databaseUrl, () => void (manual || leading.runNow()))
+    : soleLeadership;
+  /** An instance acts on its lead only once it has loaded all that the last leader did. */
+  let caughtUpIn: number | null = null;
+  const leads = () => caughtUpIn !== null && caughtUpIn === leadership.term();
+  cache.onRevision(leadership.announce);
   let hasStarted = false;
   let tidiedAt = 0;
 
@@ -43,9 +49,14 @@ export function createJobs({ config, db, cache, source, clock, log, manual }: Pa
 
   const { gatewayUrl: url, appId, gatewayPatience: patience } = config;
   const local = recordingSender(db);
-  const senders = { local, phones: url ? gatewaySender({ url, appId, clock, patience }) : local };
-  const dispatcher = createDispatcher({ db, cache, clock, log, senders, maySend: () => leads });
-  const sending = job('Noting alerts', SECOND, manual ? dispatcher.finish : dispatcher.round);
+  const sender = senderWatch(db, clock);
+  const senders = { local, phones: url ? sender.watching(gatewaySender({ url, appId, clock, patience })) : local };
+  const dispatcher = createDispatcher({ db, cache, clock, log, senders, maySend: leads });
+  const saveSenderStatus = async () => void (leads() && (await sender.save()));
+  const sending = job('Noting alerts', SECOND, async () => {
+    await (manual ? dispatcher.finish() : dispatcher.round());
+    await saveSenderStatus();
+  });
   const poll = createPoller({ db, cache, source, clock, log, staleAfter: config.staleAfter });
 
   async function tidy() {
@@ -58,9 +69,10 @@ export function createJobs({ config, db, cache, source, clock, log, manual }: Pa
   }
 
   const polling = job('Reading the source', config.pollEvery, async (stopped) => {
-    if (!leads) return false;
+    if (!leads()) return false;
+    const term = caughtUpIn;
     try {
-      await poll(stopped);
+      await poll(stopped, () => leadership.term() === term);
     } finally {
       if (!manual) void sending.runNow();
       // Tidying changes flights too, so it takes turns with the reads.
@@ -70,33 +82,27 @@ export function createJobs({ config, db, cache, source, clock, log, manual }: Pa
   });
 
   const readingPages = job('Reading a flight’s page', SECOND, async (stopped) => {
-    if (leads) await source.readNextPage?.(stopped);
+    if (leads()) await source.readNextPage?.(stopped);
     return false;
   });
 
   const leading = job('Reaching the database', LEAD_CHECK_EVERY, async () => {
-    const led = leads;
-    const holds = await leadership.claim().catch((error: unknown) => {
-      leads = false;
-      throw error;
-    });
-    if (!led || !holds) await cache.reload();
-    leads = holds;
-    if (leads && !led && hasStarted) void polling.runNow();
+    await leadership.claim();
+    if (leads()) return;
+    const term = leadership.term();
+    await cache.reload();
+    await sender.reload();
+    caughtUpIn = term;
+    if (leads() && hasStarted) void polling.runNow();
   });
 
   return {
+    sender,
     get leads() {
-      return leads;
+      return leads();
     },
     get sourceFault() {
-      return polling.fault.current;
-    },
-    get sendingFault() {
-      return dispatcher.fault;
-    },
-    get lastSentAt() {
-      return dispatcher.lastSentAt;
+      return leads() ? polling.fault.current : null;
     },
     /** Runs every job once, in order. Unless the jobs are manual, each then repeats by itself. */
     async runOnce() {
@@ -108,7 +114,7 @@ export function createJobs({ config, db, cache, source, clock, log, manual }: Pa
     },
     async stop() {
       await Promise.all([
-        dispatcher.stop().catch(sending.fault.failed),
+        dispatcher.stop().then(saveSenderStatus).catch(sending.fault.failed),
         ...[polling, readingPages, sending].map((loop) => loop.stop()),
       ]);
       // The lead is kept until the last send is noted, so that no other instance repeats it.

@@ -11,7 +11,7 @@ import { deviceRoutes } from './devices/routes';
 import type { Source } from './feed/source';
 import { FlightCache } from './flights/cache';
 import { flightRoutes } from './flights/routes';
-import { healthRoute } from './health';
+import { healthRoutes } from './health';
 import { createJobs, type Jobs } from './jobs';
 import { privacyRoute } from './privacy/page';
 import { chooseSource, chooseWeather } from './sources';
@@ -19,6 +19,8 @@ import { weatherRoutes } from './weather/routes';
 
 /** How long start-up waits for the first read, and shutdown for requests under way. */
 const GRACE = 3 * SECOND;
+/** Every open app asks again at the same moment after a change. */
+const BACKLOG = 4096;
 
 export interface ServiceOptions {
   /** The folder of the app's web build. */
@@ -30,7 +32,7 @@ export interface ServiceOptions {
 }
 
 async function listen(app: FastifyInstance, { port, host }: Config): Promise<string> {
-  await app.listen({ port, host }).catch(({ code }: NodeJS.ErrnoException) => {
+  await app.listen({ port, host, backlog: BACKLOG }).catch(({ code }: NodeJS.ErrnoException) => {
     if (code === 'EADDRINUSE') throw new SettingError(`PORT ${port} is already in use on ${host}`);
     throw new SettingError(`${code === 'EACCES' ? `PORT ${port}` : `HOST ${host}`} cannot be listened on (${code})`);
   });
@@ -58,12 +60,14 @@ export async function startService(config: Config, options: ServiceOptions = {})
     const parts = { ...config, db, cache, source, jobs, clock };
     flightRoutes(app, parts);
     deviceRoutes(app, parts);
-    healthRoute(app, parts);
+    healthRoutes(app, parts);
     weatherRoutes(app, chooseWeather(config, clock), clock, log);
     privacyRoute(app, config);
     await serveWebApp(app, webRoot);
     await Promise.race([jobs.runOnce(), sleep(GRACE, null, { ref: false })]);
-    return { url: await listen(app, config), db, jobs, stop };
+    const url = await listen(app, config);
+    if (config.refusesPhones) log('PUSH_GATEWAY_URL is not set, so phones get no alerts, and are told so');
+    return { url, db, jobs, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -42,7 +42,6 @@ export function createDispatcher({ db, cache, clock, log, senders, maySend }: Pa
   const taken = new Set<string>();
   const underWay = new Set<Promise<void>>();
   const unsaved: Outcome[] = [];
-  let lastSentAt: number | null = null;
   let hasSentSinceFault = false;
   let isStopping = false;
 
@@ -51,8 +50,12 @@ export function createDispatcher({ db, cache, clock, log, senders, maySend }: Pa
     if (first) unsaved.push({ follows, save: (tx) => save(tx, first) });
   }
   const noteTold = (follows: DueFollow[], { told, isUpToDate, dueAt }: Plan, newsRevision: number) =>
-    note(follows, (tx, { flightId }) =>
-      saveTold(tx, flightId, tokensOf(follows), { told, told_revision: isUpToDate ? newsRevision : 0, due_at: dueAt }),
+    note(follows, (tx, read) =>
+      saveTold(tx, { ...read, newsRevision }, tokensOf(follows), {
+        told,
+        told_revision: isUpToDate ? newsRevision : 0,
+        due_at: dueAt,
+      }),
     );
   const noteGone = (follows: DueFollow[]) => note(follows, (tx) => deleteDevicesIn(tx, tokensOf(follows)));
   const noteRefused = (follows: Audience) =>
@@ -97,7 +100,7 @@ export function createDispatcher({ db, cache, clock, log, senders, maySend }: Pa
       else noteTold(accepted, plan, stored.newsRevision);
       noteGone(audience.filter((it) => refusalOf.get(it.token)?.isDead));
       noteRefused(audience.filter((it) => refusalOf.get(it.token)?.isDead === false));
-      if (accepted.length > 0 && !isLocal) [lastSentAt, hasSentSinceFault] = [clock(), true];
+      if (accepted.length > 0 && !isLocal) hasSentSinceFault = true;
     }
     const refusal = refusals.find(({ isDead }) => !isDead);
     if (refusal) failed(refusal.reason);
@@ -171,13 +174,6 @@ export function createDispatcher({ db, cache, clock, log, senders, maySend }: Pa
     stop() {
       isStopping = true;
       return finish();
-    },
-    get fault() {
-      return fault.current;
-    },
-    /** When this instance last handed a phone's push over. */
-    get lastSentAt() {
-      return lastSentAt;
     },
   };
 }

@@ -36,9 +36,10 @@ export async function dueFollows(db: Database, scope: Scope, now: number, limit:
 
 export type DueFollow = Awaited<ReturnType<typeof dueFollows>>[number];
 
+/** Leaves alone a follower who has been told more since `read`, as by an instance that took over from this one. */
 export const saveTold = (
   db: Database,
-  flightId: string,
+  read: Pick<DueFollow, 'flightId' | 'told' | 'newsRevision'>,
   tokens: string[],
   values: { told: string; told_revision: number; due_at: number | null },
 ) =>
@@ -46,7 +47,9 @@ export const saveTold = (
     .updateTable('follows')
     .set({ ...values, attempts: 0 })
     .where('token', 'in', tokens)
-    .where('flight_id', '=', flightId)
+    .where('flight_id', '=', read.flightId)
+    .where('told', read.told === null ? 'is' : '=', read.told)
+    .where('told_revision', '<=', read.newsRevision)
     .execute();
 
 export const postpone = (db: Database, flightId: string, tokens: string[], dueAt: number) =>

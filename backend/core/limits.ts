@@ -24,6 +24,10 @@ export const LIMITS = {
   stalledTime: 60 * SECOND,
   /** Requests on one connection that wait for an earlier one's reply. */
   pipelinedRequests: 100,
+  /** After this PostgreSQL frees the lead, and any rows, that a silent instance holds. */
+  silentInstance: 8 * SECOND,
+  /** How long `GET /ready` waits for the database. */
+  readyCheck: 3 * SECOND,
   recordedMessages: 50,
   /** `GET /changes` requests that one instance holds. */
   heldRequests: 15_000,

@@ -78,5 +78,8 @@ export function migrations(dialect: 'sqlite' | 'postgres'): Record<string, Migra
       },
     },
     '002_what_followers_were_told': toldMigration,
+    '003_sender_status': {
+      up: (db: Kysely<unknown>) => createTable(db, 'senders', ['name'], { name: 'text', status: 'text' }),
+    },
   };
 }

@@ -38,6 +38,8 @@ export interface Tables {
     /** When to try again, or to look at a live activity again. */
     due_at: Generated<number | null>;
   };
+  /** `status` is a SenderStatus in JSON. */
+  senders: { name: 'gateway'; status: string };
   recorded_messages: { seq: Generated<number>; token: string; alert_id: string; at: number; message: string };
 }
 

@@ -54,10 +54,12 @@ export function createPoller({ db, cache, source, clock, log, staleAfter }: Part
     return !shown || !deepEqual(staleDirections(shown, staleAfter, now), staleDirections(status, staleAfter, now));
   }
 
-  async function commit(snapshot: Snapshot, now: number): Promise<Direction | undefined> {
+  async function commit(snapshot: Snapshot, now: number, stillLeads: () => boolean): Promise<Direction | undefined> {
     const { scope } = snapshot;
     const rows = usableRows(snapshot, now);
     const statuses = await loadStatuses(db);
+    // Another leader may have stored a later read. From here on, the revision's check in saveStatus sees to that.
+    if (!stillLeads()) throw new Error('this instance lost the lead during the read');
     const last = statuses.find((it) => it.scope === scope);
     const stored = last && (await cache.withFlights(last));
     const known = stored?.flights ?? new Map<string, StoredFlight>();
@@ -132,15 +134,15 @@ export function createPoller({ db, cache, source, clock, log, staleAfter }: Part
     await saveStatus(db, status, shown.revision).catch(() => {});
   }
 
-  return async (stopped: AbortSignal): Promise<void> => {
+  return async (stopped: AbortSignal, stillLeads: () => boolean): Promise<void> => {
     let lost: Direction | undefined;
     try {
       const known = [...(cache.state?.flights.values() ?? [])].map(({ flight }) => flight);
       const snapshot = await withDeadline(LIMITS.readTimeout, stopped, (signal) => source.read(signal, known));
-      lost = await commit(snapshot, clock());
+      lost = await commit(snapshot, clock(), stillLeads);
       snapshot.doubts.slice(0, LIMITS.doubts).forEach((doubt) => logOnce(doubt));
     } catch (error) {
-      if (!stopped.aborted) await noteFailure(error, clock());
+      if (!stopped.aborted && stillLeads()) await noteFailure(error, clock());
       throw error;
     }
     if (lost) throw new Error(`the source lists no ${lost === 'dep' ? 'departures' : 'arrivals'}`);

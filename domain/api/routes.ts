@@ -33,7 +33,7 @@ const registrationSchema = z.strictObject(
 export type Registration = z.infer<typeof registrationSchema>;
 
 const healthSchema = z.object({
-  status: z.enum(['ok', 'stale', 'starting']),
+  status: z.enum(['ok', 'stale', 'starting', 'alerts_failing']),
   source: z.string(),
   demo: z.boolean(),
   lastGoodRead: z.nullable(timeSchema),
@@ -41,6 +41,11 @@ const healthSchema = z.object({
   rowsSkipped: z.number(),
   alertsWaiting: z.number(),
   polling: z.boolean(),
+  sender: z.object({
+    state: z.enum(['none', 'untried', 'ok', 'failing']),
+    lastGoodSend: z.nullable(timeSchema),
+    lastError: z.nullable(z.string()),
+  }),
 });
 
 const none = z.undefined();
@@ -92,6 +97,7 @@ export const ROUTES = {
     reply: z.array(alertMessageSchema),
   }),
   health: route('GET', '/health', { params: z.object({}), body: none, reply: healthSchema }),
+  ready: route('GET', '/ready', { params: z.object({}), body: none, reply: z.object({ status: z.literal('ready') }) }),
 };
 
 export type RouteName = keyof typeof ROUTES;
