@@ -23,6 +23,9 @@ export const latinCapitals = (text: string): string =>
     .replace(/İ/g, 'I')
     .replace(/[АВСЕНКМОРТХУ]/g, (letter) => LATIN_TWINS.charAt(CYRILLIC_TWINS.indexOf(letter)));
 
+/** Keeps a flight number or a short phrase on one line. */
+export const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');
+
 const NOTHING = new Set(['', 'tba', 'tbd', 'tbc', 'n a', 'null', 'none']);
 
 /** Whether a source's text is one of its ways to say "no value": "", "-", "TBA", "N/A". */

@@ -10,7 +10,7 @@ const on = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!.*(react-native|expo|@shopify|@formatjs|@bacons|standard-navigation|d3-|internmap|quick-lru))',
+    '/node_modules/(?!.*(react-native|expo|@formatjs|@bacons|standard-navigation|d3-|internmap|quick-lru))',
     '/react-native-(reanimated|worklets)/plugin/',
     '/@react-native/babel-preset/',
   ],

@@ -1,86 +1,75 @@
-import Fuse from 'fuse.js';
 import type { Flight } from '../flights/flight';
-import { compactNumber, numberKey, parseFlightNumber } from '../flights/number';
+import { isWithin } from '../flights/terminal';
 import { airlineByCode } from '../reference/airlines';
-import { placeByCode } from '../reference/places';
-import { foldText } from '../text';
+import { latinCapitals } from '../text';
+import { namesOnlyBuilding, type NumberTerm, type Query } from './query';
+import { airlineSpellings, citySpellings, foldName } from './vocabulary';
 
-export const QUERY_LENGTH_LIMIT = 60;
-const SHORTEST_TYPO = 4;
-
-interface Terms {
-  numbers: { airline: string; digits: string; bareDigits: string }[];
-  names: string[];
-  /** Every name, each word with a space before it. */
-  words: string;
+/** A flight under one of its numbers, as a ticket would name it. */
+interface Ticket {
+  airline: string;
+  icao: string | undefined;
+  digits: string;
+  bareDigits: string;
+  /** The airline's names, each word with a space before it. */
+  names: string;
 }
 
-const termsCache = new WeakMap<Flight, Terms>();
+export interface Matches {
+  /** In the order given. */
+  flights: Flight[];
+  /** Those that have a typed number in full, and do not only begin with it. */
+  exact: Flight[];
+}
 
-function termsOf(flight: Flight): Terms {
-  const known = termsCache.get(flight);
+const bare = (digits: string) => digits.replace(/^0+(?=\d)/, '');
+const wordsOf = (names: string[]) => ` ${names.map(foldName).join(' ')}`;
+
+const indexed = new WeakMap<Flight, { city: string; tickets: Ticket[] }>();
+
+function indexOf(flight: Flight) {
+  const known = indexed.get(flight);
   if (known) return known;
-  const spellings = new Set([
-    ...Object.values(flight.cityNames),
-    ...(placeByCode(flight.cityCode)?.otherSpellings ?? []),
-    flight.airlineName,
-    ...(airlineByCode(flight.airlineCode)?.otherSpellings ?? []),
-  ]);
-  const names = [...spellings].map(foldText);
-  const numbers = [flight.number, ...flight.codeShares].map((number) => {
+  const tickets = [flight.number, ...flight.codeShares].map((number, position): Ticket => {
     const [airline = '', digits = ''] = number.split(' ');
-    return { airline, digits, bareDigits: numberKey(number).slice(airline.length + 1) };
+    const names = wordsOf([...(position === 0 ? [flight.airlineName] : []), ...airlineSpellings(airline)]);
+    return { airline, icao: airlineByCode(airline)?.icao, digits, bareDigits: bare(digits), names };
   });
-  const terms = { numbers, names, words: ` ${names.join(' ')} ${flight.cityCode} ${flight.airlineCode}`.toLowerCase() };
-  termsCache.set(flight, terms);
-  return terms;
+  const index = { city: wordsOf([...citySpellings(flight), flight.cityCode]), tickets };
+  indexed.set(flight, index);
+  return index;
 }
 
 /** Does ahead of time the work that the first keystroke would otherwise pay for. */
-export const prepareSearch = (flights: Flight[]): void => flights.forEach(termsOf);
+export const prepareSearch = (flights: Flight[]): void => flights.forEach(indexOf);
 
-function matchNumbers(flights: Flight[], query: string): Flight[] {
-  const compact = compactNumber(query);
-  const [airline, digits = ''] = /^\d+$/.test(compact)
-    ? [null, compact]
-    : (parseFlightNumber(compact)?.text.split(' ') ?? [compact]);
-  const bareDigits = digits.replace(/^0+(?=\d)/, '');
-  const having = (test: (number: Terms['numbers'][number]) => boolean) =>
-    flights.filter((flight) =>
-      termsOf(flight).numbers.some((number) => (airline === null || number.airline === airline) && test(number)),
+const isAirline = (term: NumberTerm, ticket: Ticket) => term.airline === null || term.airline === ticket.airline;
+const begins = (term: NumberTerm, ticket: Ticket) =>
+  isAirline(term, ticket) && (ticket.digits.startsWith(term.digits) || ticket.bareDigits.startsWith(term.digits));
+const equals = (term: NumberTerm, ticket: Ticket) => isAirline(term, ticket) && ticket.bareDigits === bare(term.digits);
+
+/** Numbers are never matched fuzzily. A partner airline's name finds a flight only together with its number. */
+export function searchFlights(flights: Flight[], query: Query | null): Matches {
+  if (!query) return { flights, exact: [] };
+  if (namesOnlyBuilding(query)) return { flights: [], exact: [] };
+  const { numbers, building } = query;
+  const words = query.words.map((word) => ({ start: ` ${word}`, code: latinCapitals(word) }));
+
+  function has(flight: Flight, fits: (term: NumberTerm, ticket: Ticket) => boolean) {
+    const { city, tickets } = indexOf(flight);
+    return tickets.some(
+      (ticket, position) =>
+        (numbers.length === 0 || numbers.some((term) => fits(term, ticket))) &&
+        words.every(
+          ({ start, code }) =>
+            code === ticket.airline ||
+            code === ticket.icao ||
+            city.includes(start) ||
+            ((position === 0 || numbers.length > 0) && ticket.names.includes(start)),
+        ),
     );
-  const exact = new Set(having((number) => number.bareDigits === bareDigits));
-  const begun = having((number) => number.digits.startsWith(digits) || number.bareDigits.startsWith(digits));
-  return [...new Set([...exact, ...begun])];
-}
-
-function matchNames(flights: Flight[], folded: string, wordStart: string): Flight[] {
-  const words = folded.split(' ').map((word) => wordStart + word);
-  return flights.filter((flight) => words.every((word) => termsOf(flight).words.includes(word)));
-}
-
-function matchTypos(flights: Flight[], folded: string): Flight[] {
-  if (folded.length < SHORTEST_TYPO || /\d/.test(folded)) return [];
-  const names = [...new Set(flights.flatMap((flight) => termsOf(flight).names))];
-  const results = new Fuse(names, {
-    threshold: 0.26,
-    ignoreLocation: true,
-    ignoreFieldNorm: true,
-    includeScore: true,
-  }).search(folded);
-  const closest = new Set(results.filter(({ score }) => score === results[0]?.score).map(({ item }) => item));
-  return flights.filter((flight) => termsOf(flight).names.some((name) => closest.has(name)));
-}
-
-/**
- * The flights that match, exact numbers first and otherwise in the order given. Looser ways of matching are tried
- * only while nothing matches, and never on numbers.
- */
-export function searchFlights(flights: Flight[], query: string): Flight[] {
-  const folded = foldText(query);
-  if (folded === '') return flights;
-  const plain = [...new Set([...matchNumbers(flights, query), ...matchNames(flights, folded, ' ')])];
-  if (plain.length > 0 || /\d/.test(folded)) return plain;
-  const inside = matchNames(flights, folded, '');
-  return inside.length > 0 ? inside : matchTypos(flights, folded);
+  }
+  const fits = (term: NumberTerm, ticket: Ticket) => begins(term, ticket) || equals(term, ticket);
+  const found = flights.filter((flight) => (!building || isWithin(flight, building)) && has(flight, fits));
+  return { flights: found, exact: numbers.length > 0 ? found.filter((flight) => has(flight, equals)) : [] };
 }

@@ -31,17 +31,16 @@ const hallOf = (word: string) => HALLS.find((hall) => HALL_WORDS[hall].test(word
 /** Words after a terminal's number, such as "Satellite" or "Pier B", name a part of that terminal. */
 const withoutPart = (name: string) => name.replace(/^(\d+(?: \p{L})?) \p{L}{2}\D*$/u, '$1');
 
-function readWords(text: string): { name: string; hall: Hall | null } {
+function readWords(text: string): { name: string; hall: Hall | null; hasPart: boolean } {
   const words = wordsOf(text).filter((word) => !TERMINAL_WORD.test(word) && !FILLER_WORD.test(word));
   const hall = words.map(hallOf).find(Boolean) ?? null;
-  const name = withoutPart(
-    words
-      .filter((word) => !hallOf(word))
-      .map((word) => OTHER_SPELLINGS.get(word) ?? word.replace(/^0+(?=\d)/, ''))
-      .join(' '),
-  );
+  const whole = words
+    .filter((word) => !hallOf(word))
+    .map((word) => OTHER_SPELLINGS.get(word) ?? word.replace(/^0+(?=\d)/, ''))
+    .join(' ');
+  const name = withoutPart(whole);
   const [, number, letter = ''] = (hall ? null : /^(\d+) ([ns])$/.exec(name)) ?? [];
-  return number ? { name: number, hall: HALL_LETTERS[letter] ?? null } : { name, hall };
+  return { name: number ?? name, hall: HALL_LETTERS[letter] ?? hall, hasPart: name !== whole };
 }
 
 function nameTerminal(name: string): string {
@@ -59,9 +58,11 @@ export function foldTerminal(text: string | null): Building | null {
   return { terminal: nameTerminal(name), terminalHall: hall };
 }
 
-/** The building that a search such as "t2" or "терминал 2" asks for. A bare "2" is a flight number. */
-export const buildingInQuery = (query: string): Building | null =>
-  wordsOf(query).some((word) => TERMINAL_WORD.test(word)) || !/\d/.test(query) ? foldTerminal(query) : null;
+/** The building that "t2", "терминал 2 юг" or "vip" names, with no word left over. A bare "2" is a flight number. */
+export function buildingInQuery(query: string): Building | null {
+  const saysTerminal = wordsOf(query).some((word) => TERMINAL_WORD.test(word));
+  return (saysTerminal || /^\D{3,}$/.test(query)) && !readWords(query).hasPart ? foldTerminal(query) : null;
+}
 
 export const buildingOf = ({ terminal, terminalHall }: MaybeBuilding): Building | null =>
   terminal === null ? null : { terminal, terminalHall };

@@ -1,8 +1,10 @@
+import { type Boards, heldFlightsOf } from '@gyd/domain/board/choice';
 import { prepareSearch } from '@gyd/domain/board/search';
 import { viewBoard } from '@gyd/domain/board/view';
-import type { Flight } from '@gyd/domain/flights/flight';
-import { addDays, dateOfDay } from '@gyd/domain/time';
-import { useEffect, useMemo } from 'react';
+import { vocabularyOf } from '@gyd/domain/board/vocabulary';
+import type { Direction } from '@gyd/domain/flights/flight';
+import { dateOfDay } from '@gyd/domain/time';
+import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useBoardChoice } from '../stores/boardChoice';
 import { useMinute, useToday } from '../stores/clock';
@@ -10,31 +12,58 @@ import { useFollows } from '../stores/follows';
 import { useSettings } from '../stores/settings';
 import { useBoardFlights, useShownBoard } from './useBoardFlights';
 
-const NONE: Flight[] = [];
+const IDLE_AFTER = 300;
 
-/** The chosen day and direction, kept fresh while in view. Search and terminal are applied here, with no request. */
+function useThreeDays(direction: Direction): Boards[Direction] {
+  const date = useToday();
+  const yesterday = useBoardFlights(dateOfDay('yesterday', date), direction);
+  const today = useBoardFlights(date, direction);
+  const tomorrow = useBoardFlights(dateOfDay('tomorrow', date), direction);
+  return useMemo(() => ({ yesterday, today, tomorrow }), [yesterday, today, tomorrow]);
+}
+
+/** The chosen day and direction. Search and terminal are applied here, with no request. */
 export function useBoard() {
   const { day, direction, query } = useBoardChoice();
-  const chosen = useSettings(({ terminal }) => terminal);
+  const terminal = useSettings((settings) => settings.terminal);
   const followedIds = useFollows(useShallow(({ follows }) => follows.map(({ flightId }) => flightId)));
   const now = useMinute();
   const date = dateOfDay(day, useToday());
-  const key = `${date}-${direction}`;
-  const { flights: board, dataState, refresh } = useShownBoard(date, direction);
-  const previous = useBoardFlights(addDays(date, -1), direction);
-  const dayBefore = day === 'today' ? (previous ?? NONE) : null;
-  const flights = board ?? NONE;
+  const { dataState, refresh } = useShownBoard(date, direction);
+  const dep = useThreeDays('dep');
+  const arr = useThreeDays('arr');
+  const boards = useMemo(() => ({ dep, arr }), [dep, arr]);
+  const vocabulary = useMemo(() => vocabularyOf(heldFlightsOf(boards)), [boards]);
 
   useEffect(() => {
-    const timer = setTimeout(() => prepareSearch([...flights, ...(dayBefore ?? [])]), 300);
+    const timer = setTimeout(() => prepareSearch(heldFlightsOf(boards)), IDLE_AFTER);
     return () => clearTimeout(timer);
-  }, [flights, dayBefore]);
+  }, [boards]);
+
+  const subject = `${date} ${direction} ${query}`;
+  const [unfoldedOn, setUnfoldedOn] = useState<string | null>(null);
+  if (unfoldedOn !== null && unfoldedOn !== subject) setUnfoldedOn(null);
+  const showsEarlier = unfoldedOn === subject;
 
   const view = useMemo(
-    () => viewBoard({ board: flights, dayBefore, query, chosen, followedIds, now }),
-    [flights, dayBefore, query, chosen, followedIds, now],
+    () => viewBoard({ boards, vocabulary, day, direction, query, terminal, followedIds, showsEarlier, now }),
+    [boards, vocabulary, day, direction, query, terminal, followedIds, showsEarlier, now],
   );
-  return { key, board, dataState, view, chosen, followedIds, refresh };
+  const toggleEarlier = () => setUnfoldedOn(showsEarlier ? null : subject);
+  return {
+    boards,
+    day,
+    direction,
+    terminal,
+    subject,
+    view,
+    followedIds,
+    showsEarlier,
+    toggleEarlier,
+    now,
+    dataState,
+    refresh,
+  };
 }
 
 export type BoardState = ReturnType<typeof useBoard>;

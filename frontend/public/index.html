@@ -19,15 +19,6 @@
       #root {
         display: flex;
       }
-      /* The list keeps its own place when rows change; the browser must not correct it a second time. */
-      * {
-        overflow-anchor: none;
-      }
-      /* A covered board keeps its size. With none, the list would lose its place and draw every row to fill the window. */
-      [aria-hidden='true']:has([data-testid='board-list']) {
-        display: flex !important;
-        visibility: hidden;
-      }
     </style>
   </head>
   <body>

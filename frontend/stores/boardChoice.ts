@@ -1,13 +1,8 @@
+import type { BoardChoice } from '@gyd/domain/board/choice';
 import type { Direction } from '@gyd/domain/flights/flight';
-import { type BakuDate, bakuDate, type Day } from '@gyd/domain/time';
+import { type BakuDate, bakuDate } from '@gyd/domain/time';
 import { create } from 'zustand';
 import { currentTime } from './clock';
-
-export interface BoardChoice {
-  day: Day;
-  direction: Direction;
-  query: string;
-}
 
 interface RememberedDirection {
   direction: Direction;

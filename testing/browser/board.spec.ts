@@ -39,14 +39,6 @@ test('Today opens at the present, with a late flight in view and finished ones a
   await expect(app.row('J2 1')).toBeInViewport();
 });
 
-test('after midnight, a line leads to yesterday’s flight that has yet to leave', async ({ open }) => {
-  const app = await open([row('J2 1', { scheduled: at('23:40', YESTERDAY), revised: at('01:30') }), row('J2 2')], {
-    now: ms('00:10'),
-  });
-  await app.button(/Yesterday’s J2 1 to Istanbul is now at 01:30/).click();
-  await expect(app.byId('time')).toHaveText('01:30 +1');
-});
-
 const overMidnight = [row('J2 1', { scheduled: at('23:59') }), row('J2 2', { scheduled: at('08:00', TOMORROW) })];
 
 test('open across midnight, Today moves on', async ({ open }) => {
@@ -132,4 +124,15 @@ test.describe('on an Azerbaijani phone', () => {
     await expect(app.rows).toHaveText([/İstanbul/]);
     await expect(page.locator('html')).toHaveAttribute('lang', 'az');
   });
+});
+
+test('a row shows its first scheduled time struck through, and the gate that it left', async ({ open }) => {
+  const app = await open([row('J2 1', { gate: '5', terminal: 'T1' })]);
+  await expect(app.row('J2 1')).toBeVisible();
+  await app.server.list([row('J2 1', { gate: '7', terminal: 'T1', scheduled: at('16:20') })]);
+  await app.button('Refresh').click();
+  await expect(app.row('J2 1')).toContainText('Gate 7 was 5');
+  await expect(app.row('J2 1').getByTestId('old-time')).toHaveText('14:00');
+  await expect(app.row('J2 1').getByTestId('old-time')).toHaveCSS('text-decoration-line', 'line-through');
+  await expect(app.button(/16:20 \(Baku time\), scheduled 14:00, .*Gate 7, was 5/)).toBeVisible();
 });

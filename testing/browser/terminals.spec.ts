@@ -1,7 +1,7 @@
-import { MINUTE, toIso } from '@gyd/domain/time';
 import { expect } from '@playwright/test';
-import { at, idOf, ms, row, TOMORROW } from '../flights';
+import { at, idOf, row, TOMORROW } from '../flights';
 import { test } from './app';
+import { longDay } from './longDay';
 
 const board = [
   row('TK 333', { terminal: 'Терминал 1', codeShares: ['J2 6333'], gate: 'A5' }),
@@ -15,25 +15,6 @@ const board = [
 ];
 const chips = (page) => page.getByTestId(/^terminal-chip-/);
 const isChosen = (chip) => expect(chip).toHaveAttribute('aria-selected', 'true');
-/** A departure every five minutes from 10:05, in T1 and T2 by turns. */
-const longDay = Array.from({ length: 160 }, (_, index) =>
-  row(`J2 ${index + 1}`, { scheduled: toIso(ms('10:05') + index * 5 * MINUTE), terminal: index % 2 ? 'T2' : 'T1' }),
-);
-const topRow = (page) =>
-  page.evaluate(() => {
-    const row = document
-      .elementFromPoint(
-        200,
-        document.querySelector('[data-testid=terminal-chip-all]').getBoundingClientRect().bottom + 12,
-      )
-      ?.closest('[data-testid=flight-row]');
-    return (
-      row && {
-        number: Number(/\d+(?= to)/.exec(row.firstElementChild.ariaLabel)),
-        top: Math.round(row.getBoundingClientRect().top),
-      }
-    );
-  });
 
 test('1. every spelling is one terminal, and neither airline nor gate gives one', async ({ open, page }) => {
   const app = await open(board);
@@ -75,8 +56,8 @@ test('3. a terminal with halls offers them, with counts', async ({ open, page })
   await expect(chips(page)).toHaveText(['All6', 'T12', 'T23', 'North1', 'South1']);
   await app.chip('T2-South').click();
   await expect.poll(app.numbers).toEqual(['J2 2']);
-  await app.button(/1 flight has no hall yet/).click();
-  await expect.poll(app.numbers).toEqual(['J2 2', 'J2 3', 'J2 4']);
+  await app.button(/J2 4 to Tbilisi has no hall yet/).click();
+  await expect(app.byId('boarding-pass')).toContainText('J2 4');
 });
 
 test('3. on a narrow phone, a linked hall is in view beside its terminal', async ({ open, page }) => {
@@ -121,7 +102,7 @@ test('4. a link opens the board filtered, or under All if no day has that termin
 
 test('5. the chosen terminal is summed up', async ({ open }) => {
   const app = await open(board, { path: '/?terminal=T2' });
-  await expect(app.byId('terminal-summary')).toHaveText('Terminal 2 · 3 flights · 1 delayed · 1 cancelled');
+  await expect(app.byId('terminal-summary')).toHaveText('Terminal 2 · 3 flights to come · 1 delayed · 1 cancelled');
 });
 
 test('6. matches in other terminals are announced and one tap away', async ({ open }) => {
@@ -135,11 +116,13 @@ test('6. matches in other terminals are announced and one tap away', async ({ op
   await expect.poll(app.numbers).toEqual(['J2 2']);
 });
 
-test('6. flights with no terminal are counted in a filtered view, and found under All', async ({ open }) => {
+test('6. flights with no terminal are named in a filtered view, and open with the filter kept', async ({ open }) => {
   const app = await open(board, { path: '/?terminal=T1' });
   await app.search('london');
-  await app.button(/1 flight has no terminal yet/).click();
-  await expect.poll(app.numbers).toEqual(['J2 5']);
+  await app.button(/J2 5 to London has no terminal yet/).click();
+  await expect(app.byId('boarding-pass')).toContainText('J2 5');
+  await app.back();
+  await isChosen(app.chip('T1'));
 });
 
 for (const query of ['t2', 'терминал 2']) {
@@ -196,65 +179,6 @@ test('9. the terminal is named wherever someone acts', async ({ open }) => {
   await app.byId('follow-button').click();
   await app.goTo('/follows');
   await expect(app.byId('followed-flight')).toHaveText([/T1/, /T2 South/]);
-});
-
-test('10. several notes fold away, so that flights stay on screen', async ({ open }) => {
-  const app = await open(longDay, { path: '/?terminal=T1' });
-  await app.server.list(longDay.map((it, index) => (index < 10 ? { ...it, terminal: 'T2' } : it)));
-  await app.button('Refresh').click();
-  await expect(app.button('4 more notes')).toBeVisible();
-  await expect(app.byId('board-note')).toHaveCount(1);
-  await expect(app.row('J2 11')).toBeInViewport({ ratio: 1 });
-  await app.button('4 more notes').click();
-  await expect(app.byId('board-note')).toHaveCount(5);
-});
-
-test('10. another chip keeps the list at the same time of day', async ({ open, page }) => {
-  const app = await open(longDay);
-  await expect(app.row('J2 1')).toBeVisible();
-  await app.scrollBoardTo(8000);
-  await expect.poll(async () => (await topRow(page))?.number).toBeGreaterThan(60);
-  const { number } = await topRow(page);
-  for (const [chip, expected] of [
-    ['T1', number | 1],
-    ['T2', number + (number % 2)],
-    ['all', number],
-  ]) {
-    await app.chip(chip).click();
-    await expect.poll(async () => (await topRow(page))?.number).toBe(expected);
-  }
-});
-
-test('a refresh that adds or finishes rows above does not move the list', async ({ open, page }) => {
-  const app = await open(longDay);
-  await expect(app.row('J2 1')).toBeVisible();
-  await app.scrollBoardTo(3000);
-  await expect.poll(async () => (await topRow(page))?.number).toBeGreaterThan(20);
-  const before = await topRow(page);
-  const justAbove = toIso(Date.parse(longDay[before.number - 1].scheduled) - MINUTE);
-  await app.server.list([
-    ...longDay.map((it, index) => (index < 1 ? { ...it, status: 'departed' } : it)),
-    row('TK 1', { scheduled: at('10:12') }),
-    row('TK 2', { scheduled: justAbove }),
-  ]);
-  await app.moveTo(ms('10:06'));
-  await expect(app.chip('all')).toHaveText('All162');
-  await expect.poll(() => topRow(page)).toEqual(before);
-});
-
-test('a visit to a flight or another tab keeps the list’s place, and draws no more rows', async ({ open, page }) => {
-  const app = await open(longDay);
-  await expect(app.row('J2 1')).toBeVisible();
-  await app.scrollBoardTo(3000);
-  await expect.poll(async () => (await topRow(page))?.number).toBeGreaterThan(10);
-  const before = await topRow(page);
-  await app.row(`J2 ${before.number + 2}`).click();
-  await expect(app.byId('map-route')).toBeVisible();
-  expect(await page.getByTestId('flight-row').count()).toBeLessThan(40);
-  await app.back();
-  await app.tab('My Flights').click();
-  await app.tab('Board').click();
-  await expect.poll(() => topRow(page)).toEqual(before);
 });
 
 test('10. a chip is spoken in full, and filtering works offline with no request', async ({ open, page }) => {

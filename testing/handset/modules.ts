@@ -5,9 +5,6 @@ declare const jest: {
   requireActual<Module>(name: string): Module;
 };
 
-const MEASURE_LAYOUT = '@shopify/flash-list/dist/recyclerview/utils/measureLayout';
-const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
-
 export const load = <Module>(name: string) => jest.requireActual<Module>(name);
 
 /** Forgets every loaded module, as the end of the app's process does, and puts these in place of native ones. */
@@ -21,11 +18,5 @@ export function resetModules(standIns: Record<string, object>): void {
   };
   for (const [name, factory] of Object.entries(factories)) jest.doMock(name, factory);
   for (const [name, standIn] of Object.entries(standIns)) jest.doMock(name, () => standIn);
-  jest.doMock(MEASURE_LAYOUT, () => ({
-    ...load<object>(MEASURE_LAYOUT),
-    measureParentSize: box(800),
-    measureFirstChildLayout: box(0),
-    measureItemLayout: box(80),
-  }));
   load('react-native-gesture-handler/jestSetup');
 }

@@ -1,9 +1,11 @@
-import { QUERY_LENGTH_LIMIT } from '@gyd/domain/board/search';
+import { QUERY_LENGTH_LIMIT } from '@gyd/domain/board/query';
+import { dateOfDayText } from '@gyd/domain/board/wording';
 import { DIRECTIONS } from '@gyd/domain/flights/flight';
 import { inBakuTime } from '@gyd/domain/i18n/phrases';
-import { bakuClock, DAYS } from '@gyd/domain/time';
+import { bakuClock, bakuDate, DAYS } from '@gyd/domain/time';
 import { memo, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { MOST_CONTROL_SCALE, useRoom } from '../../hooks/useRoom';
 import { useUpdatedText } from '../../hooks/useUpdatedText';
 import { useWords } from '../../hooks/useWords';
 import { chooseBoard, useBoardChoice } from '../../stores/boardChoice';
@@ -15,6 +17,7 @@ import { ScreenTitle } from '../navigation/Screen';
 import { RoundButton } from '../ui/Button';
 import { Choices } from '../ui/Choices';
 import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 function SearchField() {
@@ -39,6 +42,7 @@ function SearchField() {
         onFocus={() => setHasFocus(true)}
         onBlur={() => setHasFocus(false)}
         maxLength={QUERY_LENGTH_LIMIT}
+        maxFontSizeMultiplier={MOST_CONTROL_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -65,28 +69,43 @@ export const BoardControls = memo(function BoardControls({ dataState, isRefreshi
   const now = useMinute();
   const day = useBoardChoice((choice) => choice.day);
   const direction = useBoardChoice((choice) => choice.direction);
+  const { isShort } = useRoom();
   const updated = useUpdatedText(dataState);
+  const subline = [inBakuTime(words, bakuClock(now)), updated].filter(Boolean).join(' · ');
+  const refresh = <RoundButton icon="refresh" label={t('board.refresh')} disabled={isRefreshing} onPress={onRefresh} />;
+  // On a short screen the title gives its room to flights.
   return (
-    <View style={styles.controls}>
-      <ScreenTitle
-        title={t('board.title')}
-        subline={[inBakuTime(words, bakuClock(now)), updated].filter(Boolean).join(' · ')}
-      >
-        <RoundButton icon="refresh" label={t('board.refresh')} disabled={isRefreshing} onPress={onRefresh} />
-      </ScreenTitle>
-      <Choices
-        look="track"
-        label={t('direction.label')}
-        options={DIRECTIONS}
-        labelOf={(it) => t(`direction.${it}`)}
-        chosen={direction}
-        onChoose={(it) => chooseBoard({ direction: it })}
-      />
+    <View style={[styles.controls, isShort && styles.tight]}>
+      {isShort ? (
+        <Text type="secondary" color="soft" role="heading" maxFontSizeMultiplier={MOST_CONTROL_SCALE}>
+          {subline}
+        </Text>
+      ) : (
+        <View style={styles.title}>
+          <ScreenTitle title={t('board.title')} subline={subline}>
+            {refresh}
+          </ScreenTitle>
+        </View>
+      )}
+      <View style={styles.beside}>
+        <View style={styles.fill}>
+          <Choices
+            look="track"
+            label={t('direction.label')}
+            options={DIRECTIONS}
+            labelOf={(it) => t(`direction.${it}`)}
+            chosen={direction}
+            onChoose={(it) => chooseBoard({ direction: it })}
+          />
+        </View>
+        {isShort && refresh}
+      </View>
       <Choices
         look="pills"
         label={t('day.label')}
         options={DAYS}
         labelOf={(it) => t(`day.${it}`)}
+        detailOf={(it) => dateOfDayText(words, it, bakuDate(now))}
         chosen={day}
         onChoose={(it) => chooseBoard({ day: it })}
       />
@@ -96,7 +115,11 @@ export const BoardControls = memo(function BoardControls({ dataState, isRefreshi
 });
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: space.gutter, gap: space.sm },
+  controls: { paddingHorizontal: space.gutter, gap: 6 },
+  tight: { gap: space.xs, paddingTop: space.xs },
+  title: { marginTop: -space.xs, marginBottom: -2 },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fill: { flex: 1 },
   search: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,6 +4,7 @@ import { type Building, buildingCode } from '@gyd/domain/flights/terminal';
 import { buildingName, hallName } from '@gyd/domain/i18n/phrases';
 import { Fragment, useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { MOST_CONTROL_SCALE } from '../../hooks/useRoom';
 import { useWords } from '../../hooks/useWords';
 import { chooseTerminal } from '../../stores/settings';
 import { radius, space } from '../../theme/scales';
@@ -17,11 +18,10 @@ const LEAD_IN = 72;
 interface Props {
   view: BoardView;
   chosen: Building | null;
-  /** False while there is no board to count. */
-  hasCounts: boolean;
 }
 
-export function TerminalChips({ view, chosen, hasCounts }: Props) {
+export function TerminalChips({ view, chosen }: Props) {
+  const hasCounts = view.total !== null;
   const palette = usePalette();
   const words = useWords();
   const { t } = words;
@@ -64,11 +64,11 @@ export function TerminalChips({ view, chosen, hasCounts }: Props) {
           { backgroundColor: palette[isLit ? 'text' : hall ? 'page' : 'chip'], borderColor: palette.outline },
         ]}
       >
-        <Text type="control" color={ink}>
+        <Text type="control" color={ink} maxFontSizeMultiplier={MOST_CONTROL_SCALE}>
           {hall ? hallName(words, hall) : (code ?? t('terminal.all'))}
         </Text>
         {hasCounts && (
-          <Text type="secondary" color={isLit ? ink : 'soft'} tabular>
+          <Text type="secondary" color={isLit ? ink : 'soft'} tabular maxFontSizeMultiplier={MOST_CONTROL_SCALE}>
             {count}
           </Text>
         )}
@@ -90,7 +90,7 @@ export function TerminalChips({ view, chosen, hasCounts }: Props) {
   // All stands outside the scrolling part, so that clearing the filter is always one tap.
   return (
     <View role="tablist" aria-label={t('terminal.label')} style={[styles.bar, { backgroundColor: palette.page }]}>
-      {chip(null, view.total)}
+      {chip(null, view.total ?? 0)}
       <ScrollView
         ref={scroller}
         horizontal
@@ -111,7 +111,7 @@ export function TerminalChips({ view, chosen, hasCounts }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 5, paddingLeft: space.gutter, paddingVertical: space.sm },
+  bar: { flexDirection: 'row', gap: 5, paddingLeft: space.gutter, paddingVertical: 5 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingRight: space.sm },
   chip: {
     flexDirection: 'row',

@@ -1,79 +1,110 @@
-import type { Flight } from '@gyd/domain/flights/flight';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { keyOf, type Line, standIn } from '@gyd/domain/board/lines';
+import { useDeferredValue, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  Platform,
+  type ScrollView,
+  useWindowDimensions,
+} from 'react-native';
+import { createRuler, HEAD, indexAt } from './ruler';
 
-/** The notes, the "earlier flights" rule, or a flight. */
-export type Item = 'notes' | 'earlier' | Flight;
+const USUAL_ROW_HEIGHT = 77;
+/** Scroll positions are rounded to whole pixels. */
+const SLACK = 1.5;
 
-export const keyOf = (item: Item) => (typeof item === 'string' ? item : item.id);
-
-interface Place {
-  flight: Flight;
-  isEarlier: boolean;
-  /** How far the row's top lies above the top of the list's window. */
-  offset: number;
-}
-
-/** The place's own flight while it stays on its side of the rule, else the first one there from its time on. */
-function indexFor({ flight, isEarlier }: Place, items: Item[]): number {
-  const rule = items.indexOf('earlier');
-  const find = (test: (item: Flight) => boolean) =>
-    items.findIndex((item, index) => typeof item !== 'string' && (isEarlier || index > rule) && test(item));
-  return (
-    [find(({ id }) => id === flight.id), find(({ scheduled }) => scheduled >= flight.scheduled), items.length - 1].find(
-      (index) => index >= 0,
-    ) ?? 0
-  );
+export interface Listing {
+  lines: Line[];
+  /** A new subject starts at the top. */
+  subject: string;
+  /** A new filter keeps the place. */
+  filter: string;
 }
 
 /**
- * Keeps the list at the same flight, or failing that the same time of day, whenever its rows change: a new chip,
- * or a refresh that adds or removes one. Another board starts at the top.
+ * The list's place is the line under its sticky bar. The lines to draw are counted from that line, not from the scroll
+ * position, so new lines are drawn at the right time of day in one pass, and the scroll position follows.
  */
-export function useListPlace(items: Item[], boardKey: string) {
-  const list = useRef<FlashListRef<Item>>(null);
-  const place = useRef<Place | null>(null);
-  const shown = useRef({ items, boardKey });
-  const chipsHeight = useRef(0);
-  const ownScrolls = useRef(0);
+export function useListPlace({ lines, subject, filter }: Listing) {
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const scroller = useRef<ScrollView>(null);
+  const [ruler] = useState(createRuler);
+  const [place, setPlace] = useState<{ subject: string; line: Line | null }>({ subject, line: null });
+  const [isStuck, setIsStuck] = useState(false);
+  /** How far the place's top lies above the bar's lower edge. With the head in view, there is no line, and this is the scroll position. */
+  const offset = useRef(0);
+  /** The scroll position; null while it has yet to be brought to the place. */
+  const scrolled = useRef<number | null>(0);
+  if (place.subject !== subject) setPlace({ subject, line: null });
 
-  const notePlace = useCallback(() => {
-    const { current } = list;
-    // Our own scrolls leave the place alone, so that a short list in between does not lose it.
-    if (!current || ownScrolls.current > 0) return;
-    const rows = shown.current.items;
-    const top = current.getAbsoluteLastScrollOffset() - current.getFirstItemOffset();
-    const endOf = (index: number) =>
-      (current.getLayout(index)?.y ?? Infinity) + (current.getLayout(index)?.height ?? 0);
-    let index = Math.max(0, current.getFirstVisibleIndex());
-    while (index < rows.length && (rows[index] === 'earlier' || endOf(index) <= top + chipsHeight.current)) index++;
-    const flight = rows[index];
-    const offset = top - (current.getLayout(index)?.y ?? 0);
-    const held = place.current;
-    if (typeof flight !== 'object') place.current = null;
-    // A late event from our own scroll finds the row that stands in for the place, which is not a new place.
-    else if (held && indexFor(held, rows) === index) place.current = { ...held, offset };
-    else place.current = { flight, isEarlier: index < rows.indexOf('earlier'), offset };
-  }, []);
+  const keys = useMemo(() => lines.map(keyOf), [lines]);
+  const index = useMemo(() => place.line && standIn(place.line, lines), [place.line, lines]);
+  const edges = () => ruler.edges(keys, USUAL_ROW_HEIGHT * fontScale);
+  const wanted = () =>
+    Math.max(0, offset.current + (index === null ? 0 : ruler.heightOf(HEAD) + (edges()[index] ?? 0)));
 
-  useLayoutEffect(() => {
-    const before = shown.current;
-    shown.current = { items, boardKey };
-    const rule = items.indexOf('earlier');
-    const ruleBefore = before.items.indexOf('earlier');
-    if (boardKey !== before.boardKey || (rule === 1 && ruleBefore > 1)) {
-      place.current = null;
-      list.current?.scrollToTop({ animated: false });
-    } else if (rule > 1 && ruleBefore === 1) {
-      void list.current?.scrollToIndex({ index: rule, viewPosition: 0.7 });
-    } else if (place.current && items.map(keyOf).join() !== before.items.map(keyOf).join()) {
-      ownScrolls.current++;
-      void list.current
-        ?.scrollToIndex({ index: indexFor(place.current, items), viewOffset: place.current.offset })
-        .then(() => ownScrolls.current--);
-    }
-  }, [items, boardKey]);
+  /** Scrolls only if the place lies elsewhere than it did, so that a finger's own scrolling is left alone. */
+  function returnToPlace() {
+    ruler.measure();
+    const y = wanted();
+    if (Math.abs(y - (scrolled.current ?? Infinity)) < SLACK) return;
+    scrolled.current = ruler.isCovered() ? null : y;
+    const scroll = () => scroller.current?.scrollTo({ y, animated: false });
+    scroll();
+    // Android runs a scroll before the changes that came with it, which its own anchor then corrects a second time.
+    if (Platform.OS !== 'web' && index !== null) requestAnimationFrame(scroll);
+  }
 
-  const noteChipsHeight = useCallback((height: number) => void (chipsHeight.current = height), []);
-  return { list, notePlace, noteChipsHeight };
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    if (ruler.isCovered()) return;
+    if (scrolled.current === null) return returnToPlace();
+    scrolled.current = Math.max(0, contentOffset.y);
+    const depth = contentOffset.y - ruler.heightOf(HEAD);
+    setIsStuck(depth > 0);
+    // A list too short to reach the place has not left it, so the next filter returns to the same time of day.
+    const nearest = Math.min(wanted(), contentSize.height - layoutMeasurement.height);
+    if (Math.abs(nearest - contentOffset.y) < SLACK) return;
+    const tops = edges();
+    const top = indexAt(tops, depth);
+    const line = depth < 0 ? null : (lines[top] ?? null);
+    offset.current = line ? depth - (tops[top] ?? 0) : contentOffset.y;
+    setPlace((before) => (before.line === line ? before : { subject, line }));
+  }
+
+  // A tap is answered with what fits on the screen. A screenful more on each side follows.
+  const hasMargins = useDeferredValue(subject + filter, '') === subject + filter;
+  const onLines = useEffectEvent(returnToPlace);
+  useLayoutEffect(() => ruler.measure());
+  useLayoutEffect(() => void (offset.current = 0), [subject]);
+  useLayoutEffect(() => void (scrolled.current = null), [subject, filter]);
+  useLayoutEffect(() => onLines(), [lines, subject, filter, hasMargins]);
+
+  const tops = edges();
+  const end = tops.at(-1) ?? 0;
+  const from = index === null ? -ruler.heightOf(HEAD) : Math.min(tops[index] ?? 0, end - windowHeight);
+  const margin = hasMargins ? windowHeight : 0;
+  const first = indexAt(tops, from - margin);
+  const last = indexAt(tops, from + windowHeight + margin);
+
+  return {
+    scroller,
+    ruler,
+    isStuck,
+    drawn: lines.slice(first, last + 1),
+    spaceAbove: tops[first] ?? 0,
+    spaceBelow: end - (tops[last + 1] ?? end),
+    onScroll,
+    returnToPlace,
+    scrollToTop() {
+      offset.current = 0;
+      setPlace({ subject, line: null });
+      scroller.current?.scrollTo({ y: 0, animated: false });
+    },
+    /** Puts `line` in the middle of the screen when the lines next change. */
+    centre(line: Line) {
+      offset.current = -windowHeight / 2;
+      setPlace({ subject, line });
+    },
+  };
 }

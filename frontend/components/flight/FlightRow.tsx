@@ -1,26 +1,22 @@
 import type { Flight } from '@gyd/domain/flights/flight';
-import { shownTime } from '@gyd/domain/flights/phase';
-import {
-  buildingName,
-  buildingTag,
-  deskText,
-  flightTitle,
-  gateText,
-  inBakuTime,
-  statusText,
-  wasMark,
-} from '@gyd/domain/i18n/phrases';
+import { plannedTime, shownTime } from '@gyd/domain/flights/phase';
+import { alsoText, buildingName, flightTitle, inBakuTime, statusText, wasMark } from '@gyd/domain/i18n/phrases';
 import type { Translator } from '@gyd/domain/i18n/translator';
-import { bakuClock, shiftedClock } from '@gyd/domain/time';
+import { unbroken } from '@gyd/domain/text';
+import { shiftedClock } from '@gyd/domain/time';
 import { memo } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
-import { radius, size, space } from '../../theme/scales';
+import { StyleSheet, View } from 'react-native';
+import { useRoom } from '../../hooks/useRoom';
+import { size, space } from '../../theme/scales';
 import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { FlightPlace, spokenStand } from './FlightPlace';
 import { FlightTime, hasNewTime } from './FlightTime';
 import { StatusPill } from './StatusPill';
+
+const TIMES_WIDTH = 70;
 
 interface Props {
   flight: Flight;
@@ -33,28 +29,36 @@ interface Props {
 
 export const FlightRow = memo(function FlightRow({ flight, words, isFollowed, context, onOpen }: Props) {
   const palette = usePalette();
+  const { isNarrow, fontScale } = useRoom();
   const { t, language } = words;
-  const departs = flight.direction === 'dep';
   const city = flight.cityNames[language];
-  const was = wasMark(words, flight);
-  const also = flight.codeShares.length > 0 && t('flight.also', { numbers: flight.codeShares.join(', ') });
-  const stand = [gateText(words, flight), departs && deskText(words, flight), context?.distance]
-    .filter(Boolean)
-    .join(' · ');
+  const place = { flight, words, extra: context?.distance };
+  const also = alsoText(words, { ...flight, codeShares: flight.codeShares.map(unbroken) });
   const spoken = [
     flightTitle(words, flight),
     context?.date,
     inBakuTime(words, shiftedClock(shownTime(flight), flight.scheduled)),
-    hasNewTime(flight) && t('flight.scheduledAt', { time: bakuClock(flight.scheduled) }),
+    hasNewTime(flight) && t('flight.scheduledAt', { time: shiftedClock(plannedTime(flight), flight.scheduled) }),
     statusText(words, flight),
     buildingName(words, flight),
-    was,
-    stand,
+    wasMark(words, flight),
+    ...spokenStand(place),
     flight.airlineName,
     also,
     isFollowed && t('flight.followed'),
   ];
+  const times = (
+    <>
+      <FlightTime flight={flight} type="row" />
+      {context?.date ? (
+        <Text type="tag" color="faint">
+          {context.date}
+        </Text>
+      ) : null}
+    </>
+  );
 
+  // With no room for a column of times, they lead the first line.
   return (
     <Touchable
       testID="flight-row"
@@ -62,21 +66,15 @@ export const FlightRow = memo(function FlightRow({ flight, words, isFollowed, co
       onPress={() => onOpen(flight.id)}
       style={[styles.row, { borderColor: palette.outline }]}
     >
-      <View style={styles.times}>
-        <FlightTime flight={flight} type="row" />
-        {context?.date ? (
-          <Text type="tag" color="faint">
-            {context.date}
-          </Text>
-        ) : null}
-      </View>
+      {!isNarrow && <View style={{ width: TIMES_WIDTH * Math.min(fontScale, 2) }}>{times}</View>}
       <View style={styles.lines}>
-        <View style={[styles.line, styles.apart]}>
-          <Text type="row" style={styles.shrinks}>
-            {context && !departs ? t('flight.fromCity', { city }) : city}
+        <View style={styles.line}>
+          {isNarrow && times}
+          <Text type="row" style={styles.city}>
+            {context && flight.direction === 'arr' ? t('flight.fromCity', { city }) : city}
             {isFollowed && (
               <>
-                {' '}
+                {'\u00a0'}
                 <Icon name="notifications" size={14} color="accent" />
               </>
             )}
@@ -86,18 +84,8 @@ export const FlightRow = memo(function FlightRow({ flight, words, isFollowed, co
         <Text type="secondary" color="soft" numberOfLines={3} style={context && styles.besideButton}>
           {[flight.number, flight.airlineName, also].filter(Boolean).join(' · ')}
         </Text>
-        <View style={[styles.line, context && styles.besideButton]}>
-          <Text type="tag" testID="terminal" style={[styles.tag, { backgroundColor: palette.raised }]}>
-            {buildingTag(words, flight)}
-          </Text>
-          {was && (
-            <Text type="secondary" color="accent">
-              {was}
-            </Text>
-          )}
-          <Text type="secondary" style={styles.shrinks}>
-            {stand}
-          </Text>
+        <View style={context && styles.besideButton}>
+          <FlightPlace {...place} />
         </View>
       </View>
     </Touchable>
@@ -105,12 +93,9 @@ export const FlightRow = memo(function FlightRow({ flight, words, isFollowed, co
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.xs, paddingVertical: 10, borderBottomWidth: 1 },
-  times: { width: 70 * Math.min(PixelRatio.getFontScale(), 2), paddingTop: 1 },
-  lines: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', gap: space.xs, paddingVertical: 7, borderBottomWidth: 1 },
+  lines: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
-  apart: { justifyContent: 'space-between' },
+  city: { flexGrow: 1, maxWidth: '100%' },
   besideButton: { marginRight: size.target },
-  shrinks: { maxWidth: '100%' },
-  tag: { maxWidth: '100%', paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.tag, overflow: 'hidden' },
 });

@@ -1,6 +1,6 @@
 import type { Flight } from '@gyd/domain/flights/flight';
 import { phaseOf, plannedTime, shownTime } from '@gyd/domain/flights/phase';
-import { bakuClock, dayShift, shiftedClock } from '@gyd/domain/time';
+import { bakuClock, dayShift, type Instant, shiftedClock } from '@gyd/domain/time';
 import { StyleSheet } from 'react-native';
 import type { TypeRole } from '../../theme/scales';
 import { troubleTone } from '../../theme/statusLooks';
@@ -9,10 +9,17 @@ import { Text } from '../ui/Text';
 export const hasNewTime = (flight: Flight) =>
   shiftedClock(shownTime(flight), flight.scheduled) !== shiftedClock(plannedTime(flight), flight.scheduled);
 
+interface Props {
+  flight: Flight;
+  type: TypeRole;
+  /** The day that "+1" and "−1" count from. */
+  day?: Instant;
+}
+
 /** The time that counts, then the first scheduled one struck through if it differs. The parent lays the two out. */
-export function FlightTime({ flight, type }: { flight: Flight; type: TypeRole }) {
+export function FlightTime({ flight, type, day = flight.scheduled }: Props) {
   const time = shownTime(flight);
-  const shift = dayShift(time, flight.scheduled);
+  const shift = dayShift(time, day);
   const color = troubleTone(flight) ?? 'text';
   return (
     <>
@@ -22,7 +29,7 @@ export function FlightTime({ flight, type }: { flight: Flight; type: TypeRole })
       </Text>
       {hasNewTime(flight) && (
         <Text type="secondary" color="faint" tabular testID="old-time" style={styles.struck}>
-          {shiftedClock(plannedTime(flight), flight.scheduled)}
+          {shiftedClock(plannedTime(flight), day)}
         </Text>
       )}
     </>

@@ -1,6 +1,7 @@
+import type { BoardChoice } from '@gyd/domain/board/choice';
 import { flightPath } from '@gyd/domain/flights/id';
 import { router } from 'expo-router';
-import { type BoardChoice, chooseBoard } from '../../stores/boardChoice';
+import { chooseBoard } from '../../stores/boardChoice';
 import { chooseTerminal } from '../../stores/settings';
 
 export const openFlight = (id: string) => router.navigate(flightPath(id));
