@@ -148,7 +148,7 @@ test('each flight has one toast with all its news, and those that do not fit wai
   await app.server.change('J2 1', { revised: at('14:05') });
   await app.server.change('J2 1', { status: 'checkin_open' });
   await app.server.change('J2 1', { terminal: 'T2' });
-  await expect(toasts).toHaveText([/14:05.*Check-in is open\. Moved from Terminal 1 to Terminal 2\./]);
+  await expect(toasts).toHaveText([/14:05.*\sCheck-in is open\.\sMoved from Terminal 1 to Terminal 2\./]);
   await expect(toasts).not.toContainText('· Terminal 1');
   for (const number of numbers.slice(1)) await app.server.change(number, { gate: 'B2' });
   await expect(app.text('More flights with news: 1')).toBeVisible();

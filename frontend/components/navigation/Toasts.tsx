@@ -1,6 +1,6 @@
 import { SECOND } from '@gyd/domain/time';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { services } from '../../services/services';
 import { dismissToast, type Toast, useToasts } from '../../stores/toasts';
@@ -13,7 +13,8 @@ import { Touchable } from '../ui/Touchable';
 import { openFlight } from './links';
 import { useTabBarClearance } from './TabBar';
 
-const FLIGHTS_AT_ONCE = 3;
+/** Each alert on show needs this much of the window's height, which leaves about half of the screen free. */
+const HEIGHT_PER_ALERT = 260;
 const SHOWN_FOR = { alert: 20 * SECOND, notice: 7 * SECOND };
 
 function ToastCard({ toast }: { toast: Toast }) {
@@ -69,7 +70,9 @@ export function Toasts() {
   const { t } = useWords();
   const { accentFill } = usePalette();
   const { toasts } = useToasts();
-  const waiting = toasts.filter(({ alert }) => alert).slice(FLIGHTS_AT_ONCE);
+  const { height, fontScale } = useWindowDimensions();
+  const atOnce = Math.max(1, Math.floor(height / fontScale / HEIGHT_PER_ALERT));
+  const waiting = toasts.filter(({ alert }) => alert).slice(atOnce);
   return (
     <View style={[styles.stack, { bottom: useTabBarClearance() }]}>
       {waiting.length > 0 && (
