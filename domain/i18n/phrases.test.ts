@@ -8,6 +8,7 @@ import {
   dayTimeText,
   durationText,
   flightFacts,
+  flightTitle,
   placeFacts,
   shareText,
   wasGateMark,
@@ -54,6 +55,9 @@ test('the facts name the day, and the place stands apart from the time', () => {
   expect(flightFacts(en, late, ms('23:00'))).toEqual(['tomorrow 00:20 (Baku time)', 'Terminal 1', 'Gate 4']);
   expect(flightFacts(en, late, ms('00:05', TOMORROW))[0]).toBe('00:20 (Baku time)');
 });
+
+test('a city with no name is a dash', () =>
+  expect(flightTitle(en, flight('J2 1', {}, { cityNames: { en: '', az: '', ru: '' } }))).toBe('J2 1 to —'));
 
 test('code-shares are listed only where there are any', () =>
   expect([alsoText(en, flight('J2 1', { codeShares: ['TK 7701'] })), alsoText(en, flight('J2 1'))]).toEqual([

@@ -2,7 +2,7 @@ import type { Flight } from '../flights/flight';
 import { formerBuilding, formerGate, lateBy, remainingKm } from '../flights/advice';
 import { outcomeOf, phaseOf, plannedTime, shownTime } from '../flights/phase';
 import { type Building, buildingOf, type Hall, HALLS, type MaybeBuilding, terminalNumber } from '../flights/terminal';
-import { bakuClock, bakuDate, type Instant, MINUTE, readDay, shiftedClock, toMs } from '../time';
+import { bakuClock, bakuDate, type Instant, MINUTE, readDay, toMs } from '../time';
 import type { Translator } from './translator';
 
 export const NO_VALUE = '—';
@@ -88,11 +88,14 @@ export const gateText = ({ t }: Translator, flight: Flight): string =>
 export const deskText = ({ t }: Translator, flight: Flight): string =>
   t('flight.desk', { desk: flight.checkInDesk ?? NO_VALUE });
 
+/** A dash stands for a city that the source did not name readably. */
+export const cityText = ({ language }: Translator, flight: Flight): string => flight.cityNames[language] || NO_VALUE;
+
 /** "J2 075 to Istanbul" */
-export const flightTitle = ({ t, language }: Translator, flight: Flight): string =>
-  t(flight.direction === 'dep' ? 'flight.to' : 'flight.from', {
+export const flightTitle = (words: Translator, flight: Flight): string =>
+  words.t(flight.direction === 'dep' ? 'flight.to' : 'flight.from', {
     number: flight.number,
-    city: flight.cityNames[language],
+    city: cityText(words, flight),
   });
 
 export const withDemoLabel = ({ t }: Translator, { demo }: Flight, text: string): string =>
@@ -109,11 +112,9 @@ export function placeFacts(words: Translator, flight: Flight): string[] {
   ];
 }
 
-/** When and where. Given `now`, the time names its day. */
-export function flightFacts(words: Translator, flight: Flight, now?: number): string[] {
-  const time = shownTime(flight);
-  const when = now === undefined ? shiftedClock(time, flight.scheduled) : dayTimeText(words, time, now);
-  return [inBakuTime(words, when), ...placeFacts(words, flight)];
+/** When and where. */
+export function flightFacts(words: Translator, flight: Flight, now: number): string[] {
+  return [inBakuTime(words, dayTimeText(words, shownTime(flight), now)), ...placeFacts(words, flight)];
 }
 
 /** It is read later and elsewhere, so it gives dates rather than "today". */

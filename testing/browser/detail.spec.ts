@@ -171,3 +171,31 @@ test('a cancelled flight says whom to ask, and leads to later flights to its cit
   await expect(app.row('TK 2')).toBeVisible();
   await expect(app.row('J2 3')).toHaveCount(0);
 });
+
+test('the pass tells of a move, and marks a changed gate', async ({ open }) => {
+  const app = await open([row('J2 1', { terminal: 'T2', gate: '3' })], { path: DEPARTURE });
+  await app.server.change('J2 1', { terminal: 'T1', gate: '5' });
+  await app.server.change('J2 1', { gate: '7' });
+  await app.moveTo(ms('10:01'));
+  await expect(app.byId('move')).toContainText('Moved to Terminal 1 at 10:00, a separate building');
+  await expect(app.byId('boarding-pass')).toContainText('GATE7was 5');
+});
+
+test('a re-timed flight keeps its first time on the pass, struck through', async ({ open }) => {
+  const app = await open([row('J2 1')], { path: DEPARTURE });
+  await app.server.list([row('J2 1', { scheduled: at('16:20') })]);
+  await app.moveTo(ms('10:01'));
+  await expect(app.byId('time')).toHaveText('16:20');
+  await expect(app.byId('old-time')).toHaveText('14:00');
+  await expect(app.byId('old-time')).toHaveCSS('text-decoration-line', 'line-through');
+  await expect(app.byId('late-by')).toHaveText('+2 h 20 min');
+});
+
+test('an airport beyond our own table has a map and weather', async ({ open, page }) => {
+  const app = await open([row('J2 1', { cityCode: 'SKD', cityName: 'Samarkand' })], {
+    path: DEPARTURE,
+    env: { WEATHER_FEED: await loopback((_, response) => response.end('UTSS 010530Z 09004KT 4000 FU\n  NSC 27///')) },
+  });
+  await expect(page.getByRole('main').locator('svg text')).toHaveText(['Baku', 'Samarkand']);
+  await expect(app.byId('weather-tile').first()).toHaveText(/Samarkand.*27°CSmoke/);
+});

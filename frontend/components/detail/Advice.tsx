@@ -22,6 +22,7 @@ function LaterFlights({ flight: { direction, scheduled, cityNames } }: { flight:
   const { t, language } = useWords();
   const city = cityNames[language];
   const day = bakuDate(scheduled) > useToday() ? 'tomorrow' : 'today';
+  if (!city) return null;
   return (
     <View style={styles.apart}>
       <Button

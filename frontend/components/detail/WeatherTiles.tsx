@@ -1,5 +1,5 @@
 import type { Flight } from '@gyd/domain/flights/flight';
-import { NO_VALUE } from '@gyd/domain/i18n/phrases';
+import { cityText, NO_VALUE } from '@gyd/domain/i18n/phrases';
 import { HOME } from '@gyd/domain/reference/places';
 import { MINUTE } from '@gyd/domain/time';
 import { type Condition, isCurrentWeather } from '@gyd/domain/weather';
@@ -59,11 +59,12 @@ function Tile({ code, name }: { code: string; name: string }) {
 }
 
 export function WeatherTiles({ flight }: { flight: Flight }) {
-  const { t, language } = useWords();
+  const words = useWords();
+  const { t, language } = words;
   return (
     <Section title={t('weather.title')}>
       <View style={styles.tiles}>
-        <Tile code={flight.cityCode} name={flight.cityNames[language]} />
+        <Tile code={flight.cityCode} name={cityText(words, flight)} />
         <Tile code={HOME.code} name={HOME.names[language]} />
       </View>
     </Section>

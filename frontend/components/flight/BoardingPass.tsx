@@ -1,6 +1,6 @@
 import { lateBy } from '@gyd/domain/flights/advice';
 import type { Flight } from '@gyd/domain/flights/flight';
-import { alsoText, dateText, durationText, inBakuTime, NO_VALUE } from '@gyd/domain/i18n/phrases';
+import { alsoText, cityText, dateText, durationText, inBakuTime, NO_VALUE } from '@gyd/domain/i18n/phrases';
 import { HOME } from '@gyd/domain/reference/places';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,10 +22,10 @@ const NOTCH = 18;
 const EDGE = 1.5;
 
 function Route({ flight }: { flight: Flight }) {
-  const { language } = useWords();
+  const words = useWords();
   const ends = [
-    { code: HOME.code, name: HOME.names[language] },
-    { code: flight.cityCode || NO_VALUE, name: flight.cityNames[language] },
+    { code: HOME.code, name: HOME.names[words.language] },
+    { code: flight.cityCode || NO_VALUE, name: cityText(words, flight) },
   ];
   const [from, to] = flight.direction === 'dep' ? ends : ends.reverse();
   return (
