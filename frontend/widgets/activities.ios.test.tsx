@@ -1,3 +1,4 @@
+import { HOUR, MINUTE } from '@gyd/domain/time';
 import { at, ms } from '../../testing/flights';
 import { FLIGHT_ID, FLIGHT_LINK, handsets } from '../../testing/handset/setUp';
 
@@ -52,7 +53,7 @@ test('opening the app offline does not put its older gate back', async () => {
   phone.lockScreen.widget = undefined;
   const app = await open(phone);
   await app.hasRead('10:00');
-  await app.ui.screen.findByText(/^Offline/);
+  await app.ui.screen.findAllByText(/showing data from 10:00/);
   expect(activity.card.flight.brief).toBe('Gate B2');
 });
 
@@ -112,4 +113,13 @@ test('with notifications refused, the open app keeps the activity true and its t
   phone.comeBack();
   await app.ui.waitFor(() => expect(activities).toMatchObject([{ state: 'ended', leavesAt: ms('14:35') }]));
   expect(phone.writes).toEqual([]);
+});
+
+test('on a phone whose clock is an hour slow, the widget still goes stale after 30 minutes', async () => {
+  const phone = await newPhone();
+  phone.clockError = -HOUR;
+  const app = await open(phone);
+  app.pressFollow();
+  await app.hasRead('10:00');
+  expect(Math.abs(phone.lockScreen.widgetTurns[1] - ms('09:30'))).toBeLessThan(2 * MINUTE);
 });

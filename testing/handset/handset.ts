@@ -6,6 +6,7 @@ import type { BackendCalls } from './backendProcess';
 import { createLockScreen } from './lockScreen';
 import { load, resetModules } from './modules';
 import { createNotificationCentre, type Platform, type Push } from './notificationCentre';
+import { dropTimers } from './timers';
 
 const FRONTEND = resolve(__dirname, '../../frontend');
 /** From outside Jest's sandbox, where it is still Node's own. */
@@ -51,7 +52,6 @@ export async function startHandset(
   let ui: TestingLibrary | undefined;
   let running: AbortController | undefined;
   let ahead = server.now - performance.now();
-  Date.now = () => Math.floor(ahead + performance.now());
   process.env.EXPO_PUBLIC_API_URL = server.url;
 
   const notifications = createNotificationCentre(platform, () => state === 'active' || phone.isJustLeft);
@@ -114,6 +114,7 @@ export async function startHandset(
     serverUrl: server.url,
     language: 'en',
     isOnline: true,
+    clockError: 0,
     /** The moment after the app has left the screen, when the system still counts it as open. */
     isJustLeft: false,
     appGroup: {} as Record<string, string>,
@@ -143,12 +144,14 @@ export async function startHandset(
       );
       return ui;
     },
+    startWithNoScreen: () => startProcess(null),
     leave: () => setState('background'),
     comeBack: () => setState('active'),
     openLink: (url: string) => linkListeners.forEach((listener) => listener({ url })),
     quit() {
       ui?.cleanup();
       running?.abort();
+      dropTimers();
       ui = running = undefined;
       state = 'background';
       for (const listeners of [stateListeners, linkListeners]) listeners.clear();
@@ -180,5 +183,6 @@ export async function startHandset(
       }
     },
   };
+  Date.now = () => Math.floor(ahead + performance.now()) + phone.clockError;
   return phone;
 }

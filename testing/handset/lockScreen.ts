@@ -13,7 +13,12 @@ interface Activity {
   token: string | null;
 }
 
+interface AndroidWidget {
+  props: { card: Card };
+}
+
 export function createLockScreen() {
+  let androidTask: ((call: object) => Promise<void>) | undefined;
   const activities: Activity[] = [];
   const tokenListeners = new Map<Activity, () => void>();
 
@@ -33,6 +38,8 @@ export function createLockScreen() {
     activities,
     /** The card that the widget was last told to show. */
     widget: undefined as Card | undefined,
+    /** When, by the phone's clock, the iOS widget turns to each card. */
+    widgetTurns: [] as number[],
 
     /** iOS issues a token a while after the start, and may replace it. */
     issueToken(activity: Activity, token: string) {
@@ -47,11 +54,21 @@ export function createLockScreen() {
       if (push.event === 'end')
         Object.assign(activity, { state: 'ended', leavesAt: Number(push['dismissal-date']) * 1000 });
     },
+    runAndroidTask: () =>
+      androidTask?.({
+        widgetAction: 'WIDGET_UPDATE',
+        renderWidget: ({ props }: AndroidWidget) => (screen.widget = props.card),
+      }),
     forgetApp: () => tokenListeners.clear(),
 
     iosLibrary: {
       after: (date: Date) => ({ after: date }),
-      createWidget: () => ({ updateTimeline: ([first]: { props: Card }[]) => (screen.widget = first?.props) }),
+      createWidget: () => ({
+        updateTimeline(entries: { date: Date; props: Card }[]) {
+          screen.widget = entries[0]?.props;
+          screen.widgetTurns = entries.map(({ date }) => date.getTime());
+        },
+      }),
       createLiveActivity: (name: string) => ({
         getInstances: () => activities.filter(({ state }) => state === 'active').map(instanceOf),
         start(card: Card, _url: string, stale: Date) {
@@ -63,8 +80,8 @@ export function createLockScreen() {
       }),
     },
     androidLibrary: {
-      registerWidgetTaskHandler() {},
-      requestWidgetUpdate: ({ renderWidget }: { renderWidget: () => { props: { card: Card } } }) =>
+      registerWidgetTaskHandler: (task: typeof androidTask) => (androidTask = task),
+      requestWidgetUpdate: ({ renderWidget }: { renderWidget: () => AndroidWidget }) =>
         Promise.resolve(void (screen.widget = renderWidget().props.card)),
     },
   };

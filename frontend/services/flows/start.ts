@@ -1,15 +1,13 @@
 import { i18n } from '@gyd/domain/i18n/translator';
 import { create } from 'zustand';
 import { runClock, tick } from '../../stores/clock';
-import { useFlights } from '../../stores/flights';
-import { useFollows } from '../../stores/follows';
 import { currentWords, useSettings } from '../../stores/settings';
 import { services, type Services } from '../services';
 import { restoreAndKeepStores } from '../storage/persist';
 import { receiveAlert } from './alerts';
 import { keepLive } from './live';
 import { keepRegistered } from './registration';
-import { syncWidgets } from './widgets';
+import { keepWidgetsInLine } from './widgets';
 
 export const useIsRestored = create(() => false);
 
@@ -35,12 +33,6 @@ export async function startApp(adapters: Services): Promise<void> {
 
 /** The work that goes on while the app has a screen. Gives the function that ends it. */
 export function runWhileOpen(): () => void {
-  const stops = [
-    runClock(),
-    services.device.onWake(tick),
-    keepRegistered(),
-    ...[useFollows, useSettings, useFlights].map((store) => store.subscribe(() => void syncWidgets())),
-    keepLive(),
-  ];
+  const stops = [runClock(), services.device.onWake(tick), keepRegistered(), keepWidgetsInLine(), keepLive()];
   return () => stops.forEach((stop) => stop());
 }

@@ -112,3 +112,13 @@ onAndroid('an older push does not replace a newer one', async () => {
   await phone.deliver(batches.flat());
   expect(centre.shown()).toEqual([starting(/Terminal 3/), starting(/B2 → C1/)]);
 });
+
+onAndroid('the widget learns of a departure by itself, though no push tells of it', async () => {
+  const { phone } = await following();
+  phone.quit();
+  await phone.moveTo(ms('14:05'));
+  expect(await phone.change('J2 075', { status: 'departed', actual: at('14:04') })).toEqual([]);
+  phone.startWithNoScreen();
+  await phone.lockScreen.runAndroidTask();
+  expect(phone.lockScreen.widget.flight).toMatchObject({ status: 'Departed', asOf: 'as of 14:05' });
+});
