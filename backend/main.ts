@@ -1,13 +1,17 @@
 #!/usr/bin/env node
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { testPush } from './alerts/testCommand';
 import { readConfig, SettingError } from './core/config';
 import { messageOf } from './core/log';
 import { demoCommand } from './demo/command';
 import { checkFeed } from './feed/check';
 import { startService } from './service';
 
-const USAGE = 'usage: airport-flight-status [demo … | feed:check …]. With no command it serves the app and API.';
+const USAGE =
+  'usage: airport-flight-status [demo … | feed:check … | push:test TOKEN]. With no command it serves the app and API.';
+
+const print = (line: string) => console.log(line.replace(/(?!\n)\p{Cc}/gu, ' '));
 
 async function runServer() {
   const config = readConfig(process.env);
@@ -27,7 +31,8 @@ async function runServer() {
 async function run([command, ...rest]: string[]) {
   if (command === undefined) return runServer();
   if (command === 'demo') return console.log(await demoCommand(rest, readConfig(process.env), Date.now()));
-  if (command === 'feed:check') return checkFeed(rest, (line) => console.log(line.replace(/(?!\n)\p{Cc}/gu, ' ')));
+  if (command === 'feed:check') return checkFeed(rest, print);
+  if (command === 'push:test') return testPush(rest, readConfig(process.env), print);
   if (command === '--help') return console.log(USAGE);
   throw new SettingError(USAGE);
 }

@@ -1,5 +1,7 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Direction } from '@gyd/domain/flights/flight';
+import { type Direction, DIRECTIONS } from '@gyd/domain/flights/flight';
 import { buildingCode, buildingOf } from '@gyd/domain/flights/terminal';
 import { placeByCode } from '@gyd/domain/reference/places';
 import { bakuClock, bakuDate, SECOND, shiftedClock } from '@gyd/domain/time';
@@ -31,8 +33,15 @@ type Print = (line: string) => void;
 const inTime = <T>(task: (signal: AbortSignal) => Promise<T>) => withDeadline(LIMITS.readTimeout, null, task);
 
 /** Both boards, then a few flights' own pages at the reader's usual pace, then the boards with what those gave. */
-async function readOfficial(print: Print): Promise<Snapshot> {
-  const source = officialSource(SITE, Date.now);
+async function readOfficial(site: string, folder: string, print: Print): Promise<Snapshot> {
+  await mkdir(folder, { recursive: true });
+  print(`Each page that is read is saved in ${resolve(folder)}`);
+  const source = officialSource(site, Date.now, async (address, signal) => {
+    const html = await download(address, signal);
+    const name = address.slice(site.length).replace(/\W+/g, ' ').trim().replaceAll(' ', '-').slice(0, 100);
+    await writeFile(join(folder, `${name}.html`), html);
+    return html;
+  });
   await inTime(source.read);
   print(`Reading the pages of the next ${SAMPLE_PAGES} flights for gates and desks…`);
   for (let page = 0; page < SAMPLE_PAGES; page++) {
@@ -79,17 +88,20 @@ function printList(print: Print, title: string, entries: string[]) {
 }
 
 /** Prints what the server would make of a source. Rejects when that would be a failed read. */
-export async function checkFeed([location, told]: string[], print: Print): Promise<void> {
-  if (!location || (told !== undefined && told !== 'dep' && told !== 'arr'))
-    throw new SettingError('usage: feed:check official|URL|FILE [dep|arr]');
-  const snapshot = location === 'official' ? await readOfficial(print) : await readLocation(location, told, print);
+export async function checkFeed([location, option]: string[], print: Print, site = SITE): Promise<void> {
+  const told = DIRECTIONS.find((direction) => direction === option);
+  if (!location || (location !== 'official' && option !== told))
+    throw new SettingError('usage: feed:check official [FOLDER], or feed:check URL|FILE [dep|arr]');
+  const snapshot = await (location === 'official'
+    ? readOfficial(site, option ?? 'official-pages', print)
+    : readLocation(location, told, print));
   const { rows } = snapshot;
   printList(print, snapshot.scope === 'live' ? 'Understood' : 'Understood, marked as demo data', rows.map(describeRow));
   printList(print, 'Skipped', snapshot.skipped);
   printList(print, 'Unknown status words and other values left out', snapshot.doubts);
   printList(
     print,
-    'Places that our table lacks (no translation, map or weather)',
+    'Places that our table lacks (their names are not translated)',
     rows.filter((row) => !placeByCode(row.cityCode)).map((row) => row.cityNames.en),
   );
   printList(

@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { resolve } from 'node:path';
 import { bakuClock, DAYS, HOUR, MINUTE } from '@gyd/domain/time';
 import { expect, test } from 'vitest';
 import { startGateway } from '../gateway';
@@ -7,17 +7,8 @@ import { startStandIn } from '../standIn';
 
 // Real days, read by read. What is due is worked out here from the source's rows, with none of the server's rules.
 
-const SHARED = '../shared';
-
-const readsOf = (name, ...options) =>
-  execFileSync(
-    process.execPath,
-    [`${SHARED}/tools/recorded-sequence.mjs`, `${SHARED}/data/sequences/${name}.json`, ...options],
-    { encoding: 'utf8', maxBuffer: 2 ** 28 },
-  )
-    .trim()
-    .split('\n')
-    .map((line) => JSON.parse(line));
+const SHARED = resolve('../shared');
+const { sequence } = await import(`${SHARED}/tools/recorded-sequence.mjs`);
 
 const plainNumber = (number) => number.replace(/\s/g, '').replace(/^(..)0+/, '$1');
 const keyOf = (row) => `${plainNumber(row.number)} ${row.cityCode}`;
@@ -75,13 +66,13 @@ function follower(first, faults, counts) {
 }
 
 test.each([
-  ['Dulles', 'dulles-2025-06-19'],
-  ['Dulles with one time for a flight', 'dulles-2025-06-19', 'one-time'],
-  ['Haneda', 'haneda-2026-05-21'],
+  ['Dulles', 'dulles-2025-06-19', false],
+  ['Dulles with one time for a flight', 'dulles-2025-06-19', true],
+  ['Haneda', 'haneda-2026-05-21', false],
 ])(
   '%s, with a follower on every flight: nothing is missed, nothing is false, and sound follows the rule',
-  async (title, ...recording) => {
-    const reads = readsOf(...recording);
+  async (title, name, hasOneTime) => {
+    const reads = sequence(`${SHARED}/data/sequences/${name}.json`, hasOneTime);
     const [gateway, feed] = [await startGateway(), feedFile([], { demo: true })];
     const server = await startStandIn([], {
       now: Date.parse(reads[0].at),

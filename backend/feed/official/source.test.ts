@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { SECOND } from '@gyd/domain/time';
 import { expect, test } from 'vitest';
@@ -161,4 +161,14 @@ test('feed:check tells what was understood, skipped, unknown and missing', async
     'row 2: scheduled is missing',
   );
   await expect(check(feedFile([]).path)).rejects.toThrow('lists no flights');
+});
+
+test('feed:check official saves the pages that it read, above all one that it does not understand', async () => {
+  const [site, folder] = [await startSite(), join(scratchFolder(), 'pages')];
+  site.arrivals = '<h1>A new design</h1>';
+  await expect(checkFeed(['official', folder], () => {}, site.url)).rejects.toThrow('no link');
+  expect(readdirSync(folder).map((name) => [name, readFileSync(join(folder, name), 'utf8')])).toEqual([
+    ['ru-flights-arrivals.html', site.arrivals],
+    ['ru-flights-departures.html', site.departures],
+  ]);
 });

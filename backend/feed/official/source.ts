@@ -32,7 +32,7 @@ const pageKey = (url: string, row: FeedRow) =>
   [url, row.number, row.scheduled, row.terminal, row.terminalHall].join(' ');
 
 /** Reads the airport's own pages, one request at a time. The boards come first; flights' pages fill the gaps. */
-export function officialSource(site: string, clock: Clock): Required<Source> {
+export function officialSource(site: string, clock: Clock, fetchPage = download): Required<Source> {
   let pages = new Map<string, FlightPage>();
   const boards = { failures: 0, resumeAt: 0, cause: '', isReading: false };
   const flights = { failures: 0, resumeAt: 0, request: new AbortController() };
@@ -43,7 +43,7 @@ export function officialSource(site: string, clock: Clock): Required<Source> {
     const listed = new Map<string, FlightPage>();
     for (const direction of DIRECTIONS) {
       const address = new URL(BOARD_PATHS[direction], site);
-      const board = readBoardPage(await download(address.href, signal), direction, clock(), schedules);
+      const board = readBoardPage(await fetchPage(address.href, signal), direction, clock(), schedules);
       snapshot.skipped.push(...board.skipped);
       snapshot.doubts.push(...board.doubts);
       for (const [row, href] of board.links) {
@@ -100,7 +100,7 @@ export function officialSource(site: string, clock: Clock): Required<Source> {
       flights.resumeAt = now + PAGE_GAP;
       try {
         const html = await withDeadline(LIMITS.readTimeout, stopped, (signal) =>
-          download(page.url, AbortSignal.any([signal, request.signal])),
+          fetchPage(page.url, AbortSignal.any([signal, request.signal])),
         );
         Object.assign(page, {
           signs: readFlightPage(html, page.row.number),
