@@ -63,5 +63,3 @@ export function senderWatch(db: Database, clock: Clock) {
     },
   };
 }
-
-export type SenderWatch = ReturnType<typeof senderWatch>;

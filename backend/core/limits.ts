@@ -20,7 +20,7 @@ export const LIMITS = {
   requestBytes: 8 * 1024,
   /** From a request's first byte to its last. */
   requestTime: 10 * SECOND,
-  /** A connection on which a reply makes no progress. It has to outlast a held request. */
+  /** A silent connection; Node gives an unread reply twice this. It has to outlast a held request. */
   stalledTime: 60 * SECOND,
   /** Requests on one connection that wait for an earlier one's reply. */
   pipelinedRequests: 100,

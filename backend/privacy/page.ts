@@ -8,10 +8,10 @@ const SECTIONS = ['device', 'server', 'activity', 'deleting', 'others', 'address
 const STYLE = `
 :root { color-scheme: light dark; font: 1rem/1.5 system-ui, sans-serif }
 body { max-width: 40rem; margin: 0 auto; padding: 1rem 1rem 3rem; overflow-wrap: break-word }
-nav { display: flex; flex-wrap: wrap; column-gap: 1.5rem }
+nav { display: flex; flex-wrap: wrap; column-gap: 0.875rem }
 a { padding: 0.625rem 0 }
 a[aria-current] { color: inherit; font-weight: 600; text-decoration: none }
-h1 { margin: 1rem 0 0; font-size: min(2rem, 7.5vw) }
+h1 { margin: 1rem 0 0; font-size: min(2rem, 6.5vw) }
 h2 { margin: 2rem 0 0; font-size: 1.125rem }
 p { margin: 0.5rem 0 0 }`;
 
