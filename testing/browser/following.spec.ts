@@ -156,3 +156,11 @@ test('each flight has one toast with all its news, and those that do not fit wai
   await page.clock.fastForward(21_000);
   await expect(toasts).toHaveText([/J2 4.*A5 → B2/]);
 });
+
+test('a followed row’s bell is the ringing one of the Follow button, not a muted one', async ({ open }) => {
+  const app = await open([row('J2 1'), row('J2 2')], { path: `/flight/${idOf('J2 1')}` });
+  const [bell] = await app.byId('follow-button').textContent();
+  await followAll(app, [idOf('J2 1'), idOf('J2 2')]);
+  await app.goTo('/follows');
+  await expect(app.button('Unfollow J2 2')).toHaveText(bell);
+});

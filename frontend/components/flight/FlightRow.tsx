@@ -1,6 +1,14 @@
 import type { Flight } from '@gyd/domain/flights/flight';
 import { plannedTime, shownTime } from '@gyd/domain/flights/phase';
-import { alsoText, buildingName, flightTitle, inBakuTime, statusText, wasMark } from '@gyd/domain/i18n/phrases';
+import {
+  alsoText,
+  buildingName,
+  cityText,
+  flightTitle,
+  inBakuTime,
+  statusText,
+  wasMark,
+} from '@gyd/domain/i18n/phrases';
 import type { Translator } from '@gyd/domain/i18n/translator';
 import { unbroken } from '@gyd/domain/text';
 import { shiftedClock } from '@gyd/domain/time';
@@ -30,8 +38,8 @@ interface Props {
 export const FlightRow = memo(function FlightRow({ flight, words, isFollowed, context, onOpen }: Props) {
   const palette = usePalette();
   const { isNarrow, fontScale } = useRoom();
-  const { t, language } = words;
-  const city = flight.cityNames[language];
+  const { t } = words;
+  const city = cityText(words, flight);
   const place = { flight, words, extra: context?.distance };
   const also = alsoText(words, { ...flight, codeShares: flight.codeShares.map(unbroken) });
   const spoken = [
