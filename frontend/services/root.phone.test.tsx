@@ -5,8 +5,8 @@ const newPhone = handsets();
 const { OS } = Platform;
 const ALERTS_OFF = /^Alerts off/;
 
-async function answering(answer) {
-  const phone = await newPhone();
+async function answering(answer, env) {
+  const phone = await newPhone(env);
   phone.notifications.answer = answer;
   const ui = phone.launch(FLIGHT_LINK);
   const button = await ui.screen.findByTestId('follow-button');
@@ -51,6 +51,28 @@ test('a dismissed dialog can be brought back from the notice', async () => {
   ui.fireEvent.press(notice);
   await isRegistered();
   expect([phone.notifications.dialogs, phone.opened]).toEqual([2, []]);
+});
+
+test('a server with no gateway: three screens say so, the follow stays, and it registers once there is one', async () => {
+  const { phone, ui, isRegistered } = await answering('allow', { NODE_ENV: 'production', PUSH_GATEWAY_URL: '' });
+  const notice = /^Alerts are unavailable/;
+  await ui.screen.findByText(notice);
+  ui.fireEvent.press(ui.screen.getByLabelText('Back'));
+  ui.fireEvent.press(await ui.screen.findByLabelText('My Flights'));
+  await ui.screen.findByLabelText('Unfollow J2 075');
+  expect(ui.screen.getByText(notice)).toBeTruthy();
+  const tries = phone.writes.length;
+  ui.fireEvent.press(ui.screen.getByLabelText('Settings'));
+  await ui.screen.findByText(/the server can’t send alerts/);
+  await phone.change('J2 075', { gate: 'B2' });
+  await ui.waitFor(() => expect(phone.lockScreen.widget.flight.brief).toBe('Gate B2'));
+  expect([tries <= 3, phone.writes.length]).toEqual([true, tries]);
+
+  phone.leave();
+  await phone.addGateway();
+  phone.comeBack();
+  await isRegistered();
+  await ui.screen.findByText('Allowed');
 });
 
 test('Settings leads to the system’s settings, and to the privacy page in the app’s language', async () => {

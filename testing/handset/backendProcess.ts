@@ -17,6 +17,8 @@ const calls = {
   },
   change: async (...args: Parameters<StandIn['change']>) => void (await server.change(...args)),
   moveTo: async (time: number) => void (await server.moveTo(time)),
+  /** Starts the server again on the same port, now with the gateway. */
+  addGateway: () => server.restart({ PORT: new URL(server.url).port, PUSH_GATEWAY_URL: gateway.url }),
   registrations: () => server.registrations(),
   /** What the gateway has been asked to send since the last call. */
   takePushes: () => Promise.resolve(gateway.received.splice(0)),
