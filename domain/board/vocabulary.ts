@@ -10,6 +10,8 @@ import { foldText } from '../text';
 export type Vocabulary = ReadonlyMap<string, Names>;
 
 const SHORTEST_TYPO = 4;
+/** How much of a word may be mistyped. */
+const TYPO_SHARE = 0.26;
 const SHORTEST_STEM = 3;
 /** Case endings, as in "в Москву", "из Стамбула", "Moskvaya" and "İstanbuldan". */
 const ENDINGS = ['у', 'ю', 'ы', 'и', 'а', 'я', 'е', 'ых', 'a', 'e', 'ya', 'ye', 'dan', 'den'];
@@ -53,8 +55,10 @@ function withoutEnding(typed: string, words: string[]): string | undefined {
 
 function closest(typed: string, words: string[]): string | undefined {
   const distance = (word: string) => Math.abs(word.length - typed.length);
-  const candidates = words.filter((word) => word.length >= typed.length - 2).sort((a, b) => distance(a) - distance(b));
-  return new Fuse(candidates, { threshold: 0.26, ignoreLocation: true }).search(typed, { limit: 1 })[0]?.item;
+  // Fuse is slow, so it is spared the words that lack too many of the letters.
+  const isNear = (word: string) => [...typed].filter((letter) => !word.includes(letter)).length <= typed.length * TYPO_SHARE;
+  const candidates = words.filter(isNear).sort((a, b) => distance(a) - distance(b));
+  return new Fuse(candidates, { threshold: TYPO_SHARE, ignoreLocation: true }).search(typed, { limit: 1 })[0]?.item;
 }
 
 /** The word to look for: as typed if a name begins so, else without its case ending, else a guess at a typo. */

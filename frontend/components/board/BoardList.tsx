@@ -15,7 +15,6 @@ interface Props extends Listing, Pick<ScrollViewProps, 'refreshControl'> {
   /** Hangs under the bar while the head is out of view. */
   caption: ReactNode;
   renderLine: (line: Line) => ReactNode;
-  clearance: number;
   ref?: Ref<BoardListHandle>;
 }
 
@@ -26,7 +25,7 @@ interface Props extends Listing, Pick<ScrollViewProps, 'refreshControl'> {
 const ANCHOR = { minIndexForVisible: 0 };
 
 /** Draws the lines near the screen, in order, which is also how a screen reader and the Tab key meet them. */
-export function BoardList({ head, bar, caption, renderLine, clearance, refreshControl, ref, ...listing }: Props) {
+export function BoardList({ head, bar, caption, renderLine, refreshControl, ref, ...listing }: Props) {
   const { scroller, ruler, drawn, isStuck, spaceAbove, spaceBelow, onScroll, returnToPlace, scrollToTop, centre } =
     useListPlace(listing);
   useImperativeHandle(ref, () => ({ scrollToTop, centre }));
@@ -54,7 +53,7 @@ export function BoardList({ head, bar, caption, renderLine, clearance, refreshCo
           {renderLine(line)}
         </View>
       ))}
-      <View style={{ marginTop: spaceBelow, height: clearance }} />
+      <View style={{ marginTop: spaceBelow, height: listing.clearance }} />
     </ScrollView>
   );
 }

@@ -1,5 +1,5 @@
 import { keyOf, type Line, standIn } from '@gyd/domain/board/lines';
-import { useDeferredValue, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -10,6 +10,7 @@ import {
 import { createRuler, HEAD, indexAt } from './ruler';
 
 const USUAL_ROW_HEIGHT = 77;
+const MARGINS_AFTER = 200;
 /** Scroll positions are rounded to whole pixels. */
 const SLACK = 1.5;
 
@@ -19,29 +20,55 @@ export interface Listing {
   subject: string;
   /** A new filter keeps the place. */
   filter: string;
+  /** The room that the tab bar takes. */
+  clearance: number;
+}
+
+interface Place {
+  subject: string;
+  /** Null while the head is in view. */
+  line: Line | null;
+  /** The offset from it in whole rows, which is all that drawing needs. */
+  rowsOn: number;
 }
 
 /**
  * The list's place is the line under its sticky bar. The lines to draw are counted from that line, not from the scroll
  * position, so new lines are drawn at the right time of day in one pass, and the scroll position follows.
  */
-export function useListPlace({ lines, subject, filter }: Listing) {
+export function useListPlace({ lines, subject, filter, clearance }: Listing) {
   const { height: windowHeight, fontScale } = useWindowDimensions();
+  const rowHeight = USUAL_ROW_HEIGHT * fontScale;
   const scroller = useRef<ScrollView>(null);
   const [ruler] = useState(createRuler);
-  const [place, setPlace] = useState<{ subject: string; line: Line | null }>({ subject, line: null });
+  const [place, setPlace] = useState<Place>({ subject, line: null, rowsOn: 0 });
   const [isStuck, setIsStuck] = useState(false);
-  /** How far the place's top lies above the bar's lower edge. With the head in view, there is no line, and this is the scroll position. */
+  /** How far the list has scrolled past the start of the place's line, or of the head. */
   const offset = useRef(0);
   /** The scroll position; null while it has yet to be brought to the place. */
   const scrolled = useRef<number | null>(0);
-  if (place.subject !== subject) setPlace({ subject, line: null });
+  if (place.subject !== subject) setPlace({ subject, line: null, rowsOn: 0 });
+
+  // A tap or a key is answered with what fits on the screen. A screenful more on each side follows.
+  const [marginsFor, setMarginsFor] = useState<string | null>(null);
+  const hasMargins = marginsFor === subject + filter;
+  if (marginsFor !== null && !hasMargins) setMarginsFor(null);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setMarginsFor(subject + filter)), MARGINS_AFTER);
+    return () => clearTimeout(timer);
+  }, [subject, filter]);
 
   const keys = useMemo(() => lines.map(keyOf), [lines]);
   const index = useMemo(() => place.line && standIn(place.line, lines), [place.line, lines]);
-  const edges = () => ruler.edges(keys, USUAL_ROW_HEIGHT * fontScale);
+  const edges = () => ruler.edges(keys, rowHeight);
   const wanted = () =>
     Math.max(0, offset.current + (index === null ? 0 : ruler.heightOf(HEAD) + (edges()[index] ?? 0)));
+
+  function movePlace(line: Line | null, by: number) {
+    offset.current = by;
+    const rowsOn = Math.floor(by / rowHeight);
+    setPlace((before) => (before.line === line && before.rowsOn === rowsOn ? before : { subject, line, rowsOn }));
+  }
 
   /** Scrolls only if the place lies elsewhere than it did, so that a finger's own scrolling is left alone. */
   function returnToPlace() {
@@ -65,15 +92,13 @@ export function useListPlace({ lines, subject, filter }: Listing) {
     // A list too short to reach the place has not left it, so the next filter returns to the same time of day.
     const nearest = Math.min(wanted(), contentSize.height - layoutMeasurement.height);
     if (Math.abs(nearest - contentOffset.y) < SLACK) return;
+    setMarginsFor(subject + filter);
     const tops = edges();
     const top = indexAt(tops, depth);
     const line = depth < 0 ? null : (lines[top] ?? null);
-    offset.current = line ? depth - (tops[top] ?? 0) : contentOffset.y;
-    setPlace((before) => (before.line === line ? before : { subject, line }));
+    movePlace(line, line ? depth - (tops[top] ?? 0) : contentOffset.y);
   }
 
-  // A tap is answered with what fits on the screen. A screenful more on each side follows.
-  const hasMargins = useDeferredValue(subject + filter, '') === subject + filter;
   const onLines = useEffectEvent(returnToPlace);
   useLayoutEffect(() => ruler.measure());
   useLayoutEffect(() => void (offset.current = 0), [subject]);
@@ -82,29 +107,26 @@ export function useListPlace({ lines, subject, filter }: Listing) {
 
   const tops = edges();
   const end = tops.at(-1) ?? 0;
-  const from = index === null ? -ruler.heightOf(HEAD) : Math.min(tops[index] ?? 0, end - windowHeight);
+  const start = index === null ? -ruler.heightOf(HEAD) : (tops[index] ?? 0);
+  const from = Math.min(start + place.rowsOn * rowHeight, end + clearance - windowHeight);
   const margin = hasMargins ? windowHeight : 0;
   const first = indexAt(tops, from - margin);
-  const last = indexAt(tops, from + windowHeight + margin);
+  const last = indexAt(tops, from + windowHeight - clearance + margin);
 
   return {
     scroller,
     ruler,
-    isStuck,
+    isStuck: isStuck && index !== null,
     drawn: lines.slice(first, last + 1),
     spaceAbove: tops[first] ?? 0,
     spaceBelow: end - (tops[last + 1] ?? end),
     onScroll,
     returnToPlace,
     scrollToTop() {
-      offset.current = 0;
-      setPlace({ subject, line: null });
+      movePlace(null, 0);
       scroller.current?.scrollTo({ y: 0, animated: false });
     },
     /** Puts `line` in the middle of the screen when the lines next change. */
-    centre(line: Line) {
-      offset.current = -windowHeight / 2;
-      setPlace({ subject, line });
-    },
+    centre: (line: Line) => movePlace(line, -windowHeight / 2),
   };
 }
