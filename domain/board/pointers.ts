@@ -1,10 +1,11 @@
 import { formerBuilding } from '../flights/advice';
 import { type Direction, DIRECTIONS, type Flight } from '../flights/flight';
-import { outcomeOf } from '../flights/phase';
-import { byNextRelevant, isOver, isStillToCome, overAt } from '../flights/relevance';
+import { outcomeOf, shownTime } from '../flights/phase';
+import { isStillToCome } from '../flights/relevance';
 import { type Building, buildingCode, compareTerminals, isWithin } from '../flights/terminal';
-import { bakuDate, bakuMidnight, type Day, DAYS, HOUR } from '../time';
+import { bakuDate, bakuMidnight, type Day, DAYS, HOUR, toMs } from '../time';
 import type { Boards, Choice } from './choice';
+import { endOf, hasEnded, perFlight } from './perFlight';
 import type { Query } from './query';
 import { type Matches, searchFlights } from './search';
 
@@ -38,6 +39,8 @@ export interface Scene extends Omit<Choice, 'query'> {
 const LAST_NIGHT_TOLD_FOR = 3 * HOUR;
 const NEAREST_DAYS = ['today', 'tomorrow', 'yesterday'] as const;
 
+const timeOf = perFlight((flight) => toMs(shownTime(flight)));
+
 export const isShown = ({ terminal }: Scene, flight: Flight): boolean => !terminal || isWithin(flight, terminal);
 
 /** Yesterday's flights that matter on Today: those still to come, soonest first, then the rest. */
@@ -45,11 +48,11 @@ export function lastNight({ boards, direction, day, query, now }: Scene): Matche
   if (day !== 'today') return { flights: [], exact: [] };
   const midnight = bakuMidnight(bakuDate(now));
   const isNews = (flight: Flight) =>
-    overAt(flight) > now - LAST_NIGHT_TOLD_FOR && (overAt(flight) > midnight || outcomeOf(flight) === 'calledOff');
-  const late = (boards[direction].yesterday ?? []).filter(query ? isNews : (flight) => !isOver(flight, now));
+    endOf(flight) > now - LAST_NIGHT_TOLD_FOR && (endOf(flight) > midnight || outcomeOf(flight) === 'calledOff');
+  const late = (boards[direction].yesterday ?? []).filter(query ? isNews : (flight) => !hasEnded(flight, now));
   const isDone = (flight: Flight) => Number(!isStillToCome(flight, now));
   return searchFlights(
-    late.sort((a, b) => isDone(a) - isDone(b) || byNextRelevant(now)(a, b)),
+    late.sort((a, b) => isDone(a) - isDone(b) || timeOf(a) - timeOf(b)),
     query,
   );
 }
@@ -60,7 +63,7 @@ export const isUnplaced = (flight: Flight, chosen: Building): boolean =>
 
 export function hasMovedOut(flight: Flight, chosen: Building, now: number): boolean {
   const former = flight.movedFrom && formerBuilding(flight);
-  return former !== null && isWithin(former, chosen) && !isOver(flight, now);
+  return former !== null && isWithin(former, chosen) && !hasEnded(flight, now);
 }
 
 export function toOtherTerminals(hidden: Flight[], chosen: Building): Pointer[] {
@@ -77,20 +80,19 @@ export function toOtherTerminals(hidden: Flight[], chosen: Building): Pointer[] 
 }
 
 export function toFollowed(hidden: Flight[], followedIds: readonly string[], now: number): Pointer[] {
-  const followed = hidden.filter((flight) => followedIds.includes(flight.id) && !isOver(flight, now));
+  const followed = hidden.filter((flight) => followedIds.includes(flight.id) && !hasEnded(flight, now));
   return followed.length > 1
     ? [{ kind: 'manyFollowed', count: followed.length, to: { terminal: null } }]
     : followed.map((flight) => ({ kind: 'followed', flight }));
 }
 
 const soonest = (flights: Flight[], now: number): Flight | undefined =>
-  flights.filter((flight) => isStillToCome(flight, now)).sort(byNextRelevant(now))[0];
+  [...flights].sort((a, b) => timeOf(a) - timeOf(b)).find((flight) => isStillToCome(flight, now));
 
 export function toTomorrow(scene: Scene): Pointer[] {
   const { boards, direction, now } = scene;
-  // The board is in scheduled order, and a delay can put only its first few out of turn.
-  const first = (boards[direction].tomorrow ?? []).filter((flight) => isShown(scene, flight)).slice(0, 20);
-  const flight = soonest(first, now);
+  const shown = (boards[direction].tomorrow ?? []).filter((flight) => isShown(scene, flight));
+  const flight = soonest(shown, now);
   return flight ? [{ kind: 'tomorrow', flight, to: { day: 'tomorrow' } }] : [];
 }
 

@@ -2,6 +2,7 @@ import type { Flight } from '../flights/flight';
 import { isWithin } from '../flights/terminal';
 import { airlineByCode } from '../reference/airlines';
 import { latinCapitals } from '../text';
+import { perFlight } from './perFlight';
 import { namesOnlyBuilding, type NumberTerm, type Query } from './query';
 import { airlineSpellings, citySpellings, foldName } from './vocabulary';
 
@@ -25,20 +26,14 @@ export interface Matches {
 const bare = (digits: string) => digits.replace(/^0+(?=\d)/, '');
 const wordsOf = (names: string[]) => ` ${names.map(foldName).join(' ')}`;
 
-const indexed = new WeakMap<Flight, { city: string; tickets: Ticket[] }>();
-
-function indexOf(flight: Flight) {
-  const known = indexed.get(flight);
-  if (known) return known;
+const indexOf = perFlight((flight) => {
   const tickets = [flight.number, ...flight.codeShares].map((number, position): Ticket => {
     const [airline = '', digits = ''] = number.split(' ');
     const names = wordsOf([...(position === 0 ? [flight.airlineName] : []), ...airlineSpellings(airline)]);
     return { airline, icao: airlineByCode(airline)?.icao, digits, bareDigits: bare(digits), names };
   });
-  const index = { city: wordsOf([...citySpellings(flight), flight.cityCode]), tickets };
-  indexed.set(flight, index);
-  return index;
-}
+  return { city: wordsOf([...citySpellings(flight), flight.cityCode]), tickets };
+});
 
 /** Does ahead of time the work that the first keystroke would otherwise pay for. */
 export const prepareSearch = (flights: Flight[]): void => flights.forEach(indexOf);

@@ -1,11 +1,11 @@
 import type { Flight } from '../flights/flight';
 import { outcomeOf, troubleOf } from '../flights/phase';
-import { isOver } from '../flights/relevance';
 import { compareText } from '../text';
 import { toMs } from '../time';
 import { type Chip, hallChips, isKnownBuilding, terminalChips } from './chips';
 import { type Boards, type Choice, eachBoard } from './choice';
 import type { Heading, Line, Summary } from './lines';
+import { hasEnded } from './perFlight';
 import {
   hasMovedOut,
   isShown,
@@ -86,7 +86,7 @@ function summaryOf({ terminal, day }: Scene, flights: Flight[]): Summary | null 
 function browsing(scene: Scene, board: Flight[], { followedIds, showsEarlier }: BoardInput): Line[] {
   const { day, now } = scene;
   const shown = (flights: Flight[]) => flights.filter((flight) => isShown(scene, flight));
-  const over = new Set(day === 'today' ? board.filter((flight) => isOver(flight, now)) : []);
+  const over = new Set(day === 'today' ? board.filter((flight) => hasEnded(flight, now)) : []);
   const ahead = board.filter((flight) => !over.has(flight));
   const late = lastNight(scene).flights;
   const hidden = [...late, ...ahead].filter((flight) => !isShown(scene, flight));
@@ -129,7 +129,7 @@ function searching(scene: Scene, query: Query, found: Matches): Line[] {
 
   const exact = new Set(found.exact);
   const rest = found.flights.filter((flight) => !exact.has(flight));
-  const isPast = (flight: Flight) => day === 'today' && isOver(flight, now);
+  const isPast = (flight: Flight) => day === 'today' && hasEnded(flight, now);
   const isAhead = (flight: Flight) => !isPast(flight);
   const leading = [...found.exact.filter(isAhead), ...found.exact.filter(isPast), ...rest.filter(isAhead)];
   return [

@@ -56,7 +56,8 @@ function withoutEnding(typed: string, words: string[]): string | undefined {
 function closest(typed: string, words: string[]): string | undefined {
   const distance = (word: string) => Math.abs(word.length - typed.length);
   // Fuse is slow, so it is spared the words that lack too many of the letters.
-  const isNear = (word: string) => [...typed].filter((letter) => !word.includes(letter)).length <= typed.length * TYPO_SHARE;
+  const isNear = (word: string) =>
+    [...typed].filter((letter) => !word.includes(letter)).length <= typed.length * TYPO_SHARE;
   const candidates = words.filter(isNear).sort((a, b) => distance(a) - distance(b));
   return new Fuse(candidates, { threshold: TYPO_SHARE, ignoreLocation: true }).search(typed, { limit: 1 })[0]?.item;
 }
