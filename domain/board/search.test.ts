@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { flight } from '../../testing/flights';
+import { AIRLINES } from '../reference/airlines';
+import { PLACES } from '../reference/places';
 import { isKnownBuilding } from './chips';
 import { readQuery } from './query';
 import { searchFlights } from './search';
@@ -91,12 +93,15 @@ test.each([
   ['Qatar airlines', 'QR 354'],
   ['qatar airl', 'QR 354'],
   ['в Москву', 'SU 1855'],
+  ['в Гянджу', 'J2 245'],
+  ['wizzair', 'W6 2497'],
+  ['lodnon', 'J2 008'],
   ['Moskvaya', 'SU 1855'],
 ])('%s finds only %s', (query, number) => expect(found(query)).toEqual([number]));
 
 test('nothing typed matches all, and nonsense matches none', () => {
   expect([read('  '), read('#'), read('рейс')]).toEqual([null, null, null]);
-  expect([found('qqqq'), found('t2'), found('терминал 2'), found('paris')]).toEqual([[], [], [], []]);
+  expect([found('qqqq'), found('t2'), found('терминал 2'), found('paris'), found('oslo')].flat()).toEqual([]);
 });
 
 test.each(['j2 333', 'az 011', 'TK333 Dubai', 'turkish 6333'])('every term of "%s" must fit one ticket', (query) =>
@@ -127,4 +132,24 @@ test('a flight is found by its own terms, in any order and with any punctuation'
     fc.property(typed, ([wanted, terms, gap]) => void expect(found(terms.join(gap))).toContain(wanted.number)),
     { numRuns: 300 },
   );
+});
+
+test('every name that we know finds its flight at each letter typed, and is never a guess', () => {
+  const wanted = [
+    ...PLACES.slice(1).map(({ code, names, otherSpellings }) => [
+      flight('ZZ 1', { cityCode: code }),
+      [...Object.values(names), ...otherSpellings],
+    ]),
+    ...AIRLINES.map(({ code, name, otherSpellings }) => [flight(`${code} 1`), [name, ...otherSpellings]]),
+  ];
+  const vocabulary = vocabularyOf([]);
+  const missed = wanted.flatMap(([sought, names]) =>
+    names
+      .flatMap((name) => [...name].map((_, index) => name.slice(0, index + 1)))
+      .filter((typed) => {
+        const query = readQuery(typed, vocabulary, (it) => isKnownBuilding(it, []));
+        return query?.guesses.length || searchFlights([sought], query).flights.length === 0;
+      }),
+  );
+  expect(missed).toEqual([]);
 });

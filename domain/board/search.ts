@@ -4,7 +4,7 @@ import { airlineByCode } from '../reference/airlines';
 import { latinCapitals } from '../text';
 import { perFlight } from './perFlight';
 import { namesOnlyBuilding, type NumberTerm, type Query } from './query';
-import { airlineSpellings, citySpellings, foldName } from './vocabulary';
+import { airlineSpellings, citySpellings, wordsOfName } from './vocabulary';
 
 /** A flight under one of its numbers, as a ticket would name it. */
 interface Ticket {
@@ -24,7 +24,7 @@ export interface Matches {
 }
 
 const bare = (digits: string) => digits.replace(/^0+(?=\d)/, '');
-const wordsOf = (names: string[]) => ` ${names.map(foldName).join(' ')}`;
+const wordsOf = (names: string[]) => ` ${names.flatMap(wordsOfName).join(' ')}`;
 
 const indexOf = perFlight((flight) => {
   const tickets = [flight.number, ...flight.codeShares].map((number, position): Ticket => {

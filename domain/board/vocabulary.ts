@@ -16,7 +16,11 @@ const SHORTEST_STEM = 3;
 /** Case endings, as in "в Москву", "из Стамбула", "Moskvaya" and "İstanbuldan". */
 const ENDINGS = ['у', 'ю', 'ы', 'и', 'а', 'я', 'е', 'ых', 'a', 'e', 'ya', 'ye', 'dan', 'den'];
 
-export const foldName = remembered(foldText, 5000);
+/** A name's folded words, and all of them run together, as in "wizzair". */
+export const wordsOfName = remembered((name) => {
+  const words = foldText(name).split(' ');
+  return words.length > 1 ? [...words, words.join('')] : words;
+}, 5000);
 
 const inEveryLanguage = (name: string): Names => ({ en: name, az: name, ru: name });
 
@@ -31,7 +35,7 @@ export function airlineSpellings(code: string): string[] {
 }
 
 const entries = (names: Names, spellings: string[]) =>
-  spellings.flatMap((spelling) => foldName(spelling).split(' ')).map((word) => [word, names] as const);
+  spellings.flatMap(wordsOfName).map((word) => [word, names] as const);
 
 /** The words of these flights, and of every city and airline that we know: a known name is never taken for a typo. */
 export function vocabularyOf(flights: Flight[]): Vocabulary {
@@ -53,13 +57,21 @@ function withoutEnding(typed: string, words: string[]): string | undefined {
   return words.find((word) => stems.includes(word) || stems.includes(word.replace(/(ые|[аяьи])$/, '')));
 }
 
+const swapsOf = (typed: string): string[] =>
+  [...typed].map((letter, at) => typed.slice(0, at) + typed.charAt(at + 1) + letter + typed.slice(at + 2));
+
+/** Fuse counts two swapped letters as two faults, and would find "oslo" inside "moscow". It is also slow. */
 function closest(typed: string, words: string[]): string | undefined {
+  const swaps = swapsOf(typed);
   const distance = (word: string) => Math.abs(word.length - typed.length);
-  // Fuse is slow, so it is spared the words that lack too many of the letters.
   const isNear = (word: string) =>
+    (word[0] === typed[0] || distance(word) <= 1) &&
     [...typed].filter((letter) => !word.includes(letter)).length <= typed.length * TYPO_SHARE;
   const candidates = words.filter(isNear).sort((a, b) => distance(a) - distance(b));
-  return new Fuse(candidates, { threshold: TYPO_SHARE, ignoreLocation: true }).search(typed, { limit: 1 })[0]?.item;
+  return (
+    candidates.find((word) => swaps.includes(word)) ??
+    new Fuse(candidates, { threshold: TYPO_SHARE, ignoreLocation: true }).search(typed, { limit: 1 })[0]?.item
+  );
 }
 
 /** The word to look for: as typed if a name begins so, else without its case ending, else a guess at a typo. */

@@ -12,7 +12,7 @@ export interface FlightNumber {
 const NUMBER = /^([A-Z]{3}|[A-Z][A-Z\d]|\d[A-Z])(\d{1,5})([A-Z]?)$/;
 
 /** A number with its spaces and hyphens taken out, in Latin capitals. */
-export const compactNumber = (text: string): string => latinCapitals(text).replace(/[\s._‐-―-]/g, '');
+const compactNumber = (text: string): string => latinCapitals(text).replace(/[\s._‐-―-]/g, '');
 
 export function parseFlightNumber(text: string): FlightNumber | null {
   const [, code, digits, suffix] = NUMBER.exec(compactNumber(text)) ?? [];

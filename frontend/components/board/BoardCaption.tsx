@@ -17,7 +17,7 @@ export function BoardCaption() {
   return (
     <View style={[styles.caption, { backgroundColor: palette.page, borderColor: palette.outline }]}>
       <Text type="secondary" color="soft" testID="board-caption" maxFontSizeMultiplier={MOST_CONTROL_SCALE}>
-        <Text type="control" style={styles.direction}>
+        <Text type="control" maxFontSizeMultiplier={MOST_CONTROL_SCALE} style={styles.direction}>
           {words.t(`direction.${direction}`)}
         </Text>
         {['', datedDay(words, day, useToday()), ...(typed ? [typed] : [])].join(' · ')}
