@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { alertNotification } from '../../../backend/alerts/gatewayPayload';
 import { at, ms } from '../../../testing/flights';
 import { FLIGHT_LINK, handsets } from '../../../testing/handset/setUp';
 
@@ -86,6 +87,18 @@ test('alerts that come just as the app leaves the screen are not lost', async ()
   await phone.deliver(await phone.change('J2 075', { gate: 'B2' }));
   await phone.deliver(await phone.change('J2 075', { status: 'cancelled' }));
   expect([centre.shown(), centre.sounds]).toEqual([[starting(GATE_CHANGE), starting(/cancelled/i)], 2]);
+});
+
+test('a tap on an operator’s test alert opens the board', async () => {
+  const { phone, centre } = await following();
+  phone.quit();
+  const message = { id: '1', at: at('10:00'), kind: 'test', flightId: '', title: 'Test', body: 'Works', quiet: false };
+  await phone.deliver([
+    alertNotification(Platform.OS, ['first'], { message, expiresAt: ms('11:00') }, '', ms('10:00')),
+  ]);
+  expect(centre.shown()).toEqual(['Works']);
+  centre.tapLatest();
+  expect(await phone.launch().screen.findByLabelText(/^J2 9 to Istanbul/)).toBeTruthy();
 });
 
 onAndroid('a second copy makes no sound, even after a swipe and a restart, and nor does a quiet alert', async () => {

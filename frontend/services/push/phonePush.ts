@@ -106,7 +106,8 @@ export function createPhonePush({ device }: Pick<Services, 'device'>): PushServi
         const message = response && messageIn(response.notification);
         if (!message) return;
         Notifications.clearLastNotificationResponse();
-        handler(message.flightId);
+        // An operator's test alert is about no flight.
+        if (message.flightId) handler(message.flightId);
       }
       open(Notifications.getLastNotificationResponse());
       const subscription = Notifications.addNotificationResponseReceivedListener(open);
