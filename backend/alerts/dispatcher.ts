@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { oneAtATime } from '@gyd/domain/oneAtATime';
 import { type Clock, SECOND } from '@gyd/domain/time';
 import pLimit from 'p-limit';
@@ -136,6 +137,8 @@ export function createDispatcher({ db, cache, clock, log, senders, maySend }: Pa
 
   /** Saving and taking share one queue, so that no follower is taken with what they were told before the last send. */
   const round = oneAtATime(async () => {
+    // SQLite never makes us wait, so rounds would otherwise follow each other with no turn for requests.
+    await nextTurn();
     await saveOutcomes();
     const { state } = cache;
     if (!state || isStopping || !maySend() || taken.size >= FOLLOWS_AT_ONCE) return;

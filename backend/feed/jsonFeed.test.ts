@@ -104,14 +104,14 @@ test.each([
   ]),
 );
 
-test('what our tables lack shows under the feed’s name, else its code', () => {
+test('what our tables lack shows under the feed’s name, else the airport’s or its code', () => {
   const { rows, doubts } = readRows([
     row('AC 1', { cityCode: 'YUL', cityName: 'Montreal', airlineName: 'Air Canada', status: 'ASK' }),
-    row('WS 1', { cityCode: 'YYC', position: { lat: 400 } }),
+    row('WS 1', { cityCode: 'SKD', position: { lat: 400 } }),
   ]);
   expect(rows).toMatchObject([
     { airlineName: 'Air Canada', cityNames: { ru: 'Montreal' }, cityPosition: { lat: expect.closeTo(45.5, 0) } },
-    { airlineName: 'WS', cityNames: { en: 'YYC' }, position: null },
+    { airlineName: 'WS', cityNames: { en: 'Samarkand' }, position: null },
   ]);
   expect(doubts).toHaveLength(2);
 });

@@ -56,7 +56,7 @@ function cityFrom(code: string | null, name: string | null): Pick<Flight, 'cityC
   const place = code ? placeByCode(code) : placeByName(name ?? '');
   const cityCode = place?.code ?? code ?? '';
   const airport = airportWith(cityCode);
-  const shown = name ?? cityCode;
+  const shown = name ?? airport?.city ?? cityCode;
   return {
     cityCode,
     cityNames: place?.names ?? { en: shown, az: shown, ru: shown },
