@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database, Scope } from '../core/tables';
 
 /** SQLite reads the tables of a cross join in the order given, so each query starts from its smaller side. */
@@ -36,6 +37,13 @@ export async function dueFollows(db: Database, scope: Scope, now: number, limit:
 
 export type DueFollow = Awaited<ReturnType<typeof dueFollows>>[number];
 
+/** The empty text keeps SQLite off the flight's index, by which it would read all its followers for every batch. */
+const updateFollows = (db: Database, flightId: string, tokens: string[]) =>
+  db
+    .updateTable('follows')
+    .where('token', 'in', tokens)
+    .where(sql`flight_id || ''`, '=', flightId);
+
 /** Leaves alone a follower who has been told more since `read`, as by an instance that took over from this one. */
 export const saveTold = (
   db: Database,
@@ -43,21 +51,15 @@ export const saveTold = (
   tokens: string[],
   values: { told: string; told_revision: number; due_at: number | null },
 ) =>
-  db
-    .updateTable('follows')
+  updateFollows(db, read.flightId, tokens)
     .set({ ...values, attempts: 0 })
-    .where('token', 'in', tokens)
-    .where('flight_id', '=', read.flightId)
     .where('told', read.told === null ? 'is' : '=', read.told)
     .where('told_revision', '<=', read.newsRevision)
     .execute();
 
 export const postpone = (db: Database, flightId: string, tokens: string[], dueAt: number) =>
-  db
-    .updateTable('follows')
+  updateFollows(db, flightId, tokens)
     .set((row) => ({ attempts: row('attempts', '+', 1), due_at: dueAt }))
-    .where('token', 'in', tokens)
-    .where('flight_id', '=', flightId)
     .execute();
 
 /** How many followers have yet to hear of a change. */
