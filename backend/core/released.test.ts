@@ -1,4 +1,4 @@
-import { copyFileSync, existsSync, readdirSync } from 'node:fs';
+import { copyFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { idOf, ms } from '../../testing/flights';
@@ -7,9 +7,7 @@ import { scratchFolder } from '../../testing/scratch';
 import { startStandIn } from '../../testing/standIn';
 import { SQLITE_FILE } from './sqlite';
 
-const releases = readdirSync('testing/released').filter((it) => existsSync(join('testing/released', it, SQLITE_FILE)));
-
-test.each(releases)('the database of release %s opens whole', async (release) => {
+test.each(readdirSync('testing/released'))('the database of release %s opens whole', async (release) => {
   const [DATA_DIR, gateway] = [scratchFolder(), await startGateway()];
   copyFileSync(join('testing/released', release, SQLITE_FILE), join(DATA_DIR, SQLITE_FILE));
   const server = await startStandIn([], {
@@ -22,6 +20,7 @@ test.each(releases)('the database of release %s opens whole', async (release) =>
   ]);
   expect(await server.history(id)).toMatchObject([{ field: 'terminal' }, { field: 'gate', from: 'A5', to: '4' }]);
   expect(await server.registrations()).toEqual([
+    ...(release === '0.1.0' ? [] : [{ token: 'activity:ab12', language: 'en', flightIds: [id] }]),
     { token: 'ios:one', language: 'az', flightIds: [id] },
     { token: 'local:a', language: 'ru', flightIds: [id] },
   ]);
