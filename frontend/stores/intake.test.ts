@@ -70,3 +70,10 @@ test('a lower revision from a later read is a database that began anew', () => {
   takeIn({ ...board, stamp: stampAt(1, ms('10:05')), flights: [FLIGHTS[1]] });
   expect(useFlights.getState().boards[`${TODAY}-dep`].flights).toEqual([FLIGHTS[1]]);
 });
+
+test('a slow demo reply does not replace the real flights that came after it', () => {
+  reset();
+  takeIn({ direction: 'dep', date: TODAY, stamp: stampAt(2), flights: FLIGHTS });
+  takeIn({ direction: 'arr', date: TODAY, stamp: { ...stampAt(1), demo: true }, flights: [] });
+  expect(useFlights.getState()).toMatchObject({ demo: false, boards: { [`${TODAY}-dep`]: { flights: FLIGHTS } } });
+});
