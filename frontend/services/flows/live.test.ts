@@ -88,6 +88,16 @@ test('where changes fail, the boards refresh every minute with no banner', async
   ]);
 });
 
+test('where changes hang, a refresh by hand does not put off the next one', async () => {
+  fakeTimers();
+  const hang = () => new Promise((resolve) => setTimeout(resolve, 35 * SECOND, { ok: false, failure: 'timeout' }));
+  const { app, askedAt } = await openApp({ replies: { changes: hang } });
+  await app.pass(90);
+  await app.refreshNow();
+  await app.pass(70);
+  expect([askedAt('board'), app.doubt(BOARD)]).toEqual([[0, 35, 90, 95, 155], null]);
+});
+
 test('a server with too many held requests is not asked again before the next refresh', async () => {
   const { phone } = await openApp({ replies: { changes: () => ({ ...FAILURE, code: 'too_many_waiting' }) } });
   expect(phone.calls).toEqual([...Array(6).fill('board'), 'changes']);

@@ -96,7 +96,7 @@ export async function refreshNow(): Promise<boolean> {
 /** While changes arrive a round costs no request. Where they do not, it is the refresh of every minute. */
 async function round(): Promise<boolean> {
   dropUnwanted();
-  const hasWorked = (listener !== null && !needsLoading()) || (await refreshNow());
+  const hasWorked = (listener !== null && !hasListeningFailed && !needsLoading()) || (await refreshNow());
   // Not before the refresh: a flight that looks long gone may only have been put off by a day.
   endOldFollows();
   return hasWorked;
