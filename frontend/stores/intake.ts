@@ -32,8 +32,7 @@ const unrevised = <Held extends Board | HeldFlight>(held: Held): Held => ({
 const unlisted = (held: HeldFlight): HeldFlight => ({ ...unrevised(held), board: null });
 
 /** Keeps the object of an unchanged flight, so that its row does not render again. */
-function updated(held: HeldFlight | undefined, flight: Flight, stamp: Stamp): HeldFlight {
-  const board = boardKey(bakuDate(flight.scheduled), flight.direction);
+function updated(held: HeldFlight | undefined, flight: Flight, stamp: Stamp, board: string): HeldFlight {
   if (!held) return { flight, stamp, board, history: null };
   if (deepEqual(held.flight, flight)) return { ...held, stamp, board };
   const changes = diffFlight(held.flight, flight, stamp.fetchedAt).reverse();
@@ -71,9 +70,10 @@ export function takeIn({ direction, stamp, flights: given, date, since = stamp.r
     const held = flights.get(flight.id);
     // A demo flight may carry a real one's id. It is not news of that flight.
     if (held && (isOlder(stamp, held.stamp) || held.flight.demo !== flight.demo)) continue;
-    const next = updated(held, flight, stamp);
+    const board = whole ?? boardKey(bakuDate(flight.scheduled), direction);
+    const next = updated(held, flight, stamp, board);
     // A later word on its board would have listed it, had it stayed there.
-    flights.set(flight.id, isOlder(stamp, boards[next.board ?? '']?.stamp) ? unlisted(next) : next);
+    flights.set(flight.id, isOlder(stamp, boards[board]?.stamp) ? unlisted(next) : next);
   }
 
   /** What was known at a revision from `since` on, and is not in the reply, has not changed. */
