@@ -10,6 +10,7 @@ import { serveWebApp } from './core/webApp';
 import { deviceRoutes } from './devices/routes';
 import type { Source } from './feed/source';
 import { FlightCache } from './flights/cache';
+import { changesRoute } from './flights/changes';
 import { flightRoutes } from './flights/routes';
 import { healthRoutes } from './health';
 import { createJobs, type Jobs } from './jobs';
@@ -59,6 +60,7 @@ export async function startService(config: Config, options: ServiceOptions = {})
     jobs = createJobs({ config, db, cache, source, clock, log, manual });
     const parts = { ...config, db, cache, source, jobs, clock };
     flightRoutes(app, parts);
+    changesRoute(app, parts);
     deviceRoutes(app, parts);
     healthRoutes(app, parts);
     weatherRoutes(app, chooseWeather(config, clock), clock, log);

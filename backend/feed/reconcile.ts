@@ -7,6 +7,7 @@ import { deepEqual } from 'fast-equals';
 import type { FlightRecord, StoredFlight } from '../flights/state';
 import { compareRows, matchRows } from './match';
 import { mergeRow, newRecord } from './merge';
+import { noteSettled, settledRows } from './settled';
 import type { FeedRow } from './source';
 import { findTwins } from './twins';
 
@@ -67,28 +68,31 @@ const withoutBlanks = ({ flight, lastKnown: { building, ...signs } }: FlightReco
 });
 
 function withRevisions(record: FlightRecord, before: StoredFlight | undefined, revision: number): StoredFlight {
-  const isSame = (ignored: Partial<Flight>) =>
-    before && deepEqual({ ...before.flight, ...ignored }, { ...record.flight, ...ignored });
-  return {
-    ...record,
-    revision: before && isSame({}) ? before.revision : revision,
-    newsRevision: before && isSame({ position: null }) ? before.newsRevision : revision,
-  };
+  if (!before || !deepEqual(before.flight, { ...record.flight, position: before.flight.position }))
+    return { ...record, revision, newsRevision: revision };
+  const hasFlown = !deepEqual(before.flight.position, record.flight.position);
+  return { ...record, revision: hasFlown ? revision : before.revision, newsRevision: before.newsRevision };
 }
 
-/** Works out all that one read changes. It touches nothing. */
+/** Works out all that one read changes. It changes none of its input. */
 export function reconcile(known: Known, listing: Listing): Reconciled {
   const { rows, readAt, revision } = listing;
-  const matches = matchRows(
-    rows,
-    [...known.values()].map(({ flight }) => flight),
-  );
+  const settled = settledRows(known.values(), rows);
+  const taken = new Set(settled.values());
+  const matches = new Map([
+    ...settled,
+    ...matchRows(
+      rows.filter((row) => !taken.has(row)),
+      [...known.values()].flatMap(({ flight }) => (settled.has(flight.id) ? [] : flight)),
+    ),
+  ]);
   const remaining = new Map<string, FlightRecord>(known);
   const merged = findTwins(known, matches, revision).map(({ elder, younger, row }) => {
     const [id, into] = [younger.flight.id, elder.flight.id];
     matches.set(into, row);
     remaining.set(into, { ...elder, formerIds: [...new Set([...elder.formerIds, ...younger.formerIds, id])] });
     remaining.delete(id);
+    settled.delete(into);
     return { id, into };
   });
 
@@ -101,14 +105,18 @@ export function reconcile(known: Known, listing: Listing): Reconciled {
   const history: HistoryEntry[] = [];
   const missing: FlightRecord[] = [];
   for (const [id, before] of remaining) {
+    if (settled.has(id)) continue;
     const row = matches.get(id);
     if (!row) {
       missing.push(before);
       continue;
     }
     const after = mergeRow(before, row, { readAt, previousReadAt: listing.previousReadAt[row.direction] });
-    const stored = known.get(id);
-    if (deepEqual({ ...stored, ...after }, stored)) continue;
+    const stored = known.get(id) as StoredFlight;
+    if (deepEqual({ ...stored, ...after }, stored)) {
+      noteSettled(stored, row);
+      continue;
+    }
     changed.push(after);
     history.push(...diffFlight(withoutBlanks(before), withoutBlanks(after), toIso(readAt)));
   }

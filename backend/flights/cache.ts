@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { oneAtATime } from '@gyd/domain/oneAtATime';
 import { deepEqual } from 'fast-equals';
+import { ApiError } from '../core/errors';
 import type { Database } from '../core/tables';
 import { loadFlights, loadStatuses } from './queries';
 import type { AirportState, SourceStatus, StoredFlight } from './state';
@@ -17,6 +18,11 @@ export class FlightCache {
     feedSetting: string,
   ) {
     this.feed = createHash('sha256').update(feedSetting).digest('hex').slice(0, 16);
+  }
+
+  get stateToServe(): AirportState {
+    if (!this.state) throw new ApiError(503, 'source_unavailable', 'The flight source has not been read yet.');
+    return this.state;
   }
 
   show(state: AirportState): void {

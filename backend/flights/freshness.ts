@@ -10,16 +10,16 @@ export const afterFailure = ({ readAt, failures }: BoardStatus): BoardStatus => 
   failures: Math.min(failures + 1, STALE_AFTER_FAILURES),
 });
 
-export function freshnessOf({ boards, scope }: SourceStatus, direction: Direction, staleAfter: number): Freshness {
-  const { readAt, failures } = boards[direction];
-  return {
-    fetchedAt: toIso(readAt),
-    staleAt: readAt + (failures >= STALE_AFTER_FAILURES ? 0 : staleAfter),
-    demo: scope !== 'live',
-  };
-}
+export const staleAtOf = ({ readAt, failures }: BoardStatus, staleAfter: number): number =>
+  readAt + (failures >= STALE_AFTER_FAILURES ? 0 : staleAfter);
+
+export const freshnessOf = ({ boards, scope }: SourceStatus, direction: Direction, staleAfter: number): Freshness => ({
+  fetchedAt: toIso(boards[direction].readAt),
+  staleAt: staleAtOf(boards[direction], staleAfter),
+  demo: scope !== 'live',
+});
 
 export const staleDirections = (status: SourceStatus, staleAfter: number, now: number): Direction[] =>
-  DIRECTIONS.filter((direction) => freshnessOf(status, direction, staleAfter).staleAt <= now);
+  DIRECTIONS.filter((direction) => staleAtOf(status.boards[direction], staleAfter) <= now);
 
 export const lastGoodRead = ({ boards }: SourceStatus): number => Math.max(boards.dep.readAt, boards.arr.readAt);

@@ -1,14 +1,13 @@
-import { type Freshness, freshnessHeaders } from '@gyd/domain/api/freshness';
+import { freshnessHeaders } from '@gyd/domain/api/freshness';
 import type { Direction } from '@gyd/domain/flights/flight';
 import { parseFlightId } from '@gyd/domain/flights/id';
-import { bakuDate, type Clock, dateOfDay, readDay, SECOND } from '@gyd/domain/time';
+import { bakuDate, type Clock, dateOfDay, readDay } from '@gyd/domain/time';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { ApiError } from '../core/errors';
 import { serve } from '../core/http';
 import type { Database } from '../core/tables';
 import { asServed, boardOf } from './boards';
 import type { FlightCache } from './cache';
-import { changeHolder, changesSince } from './changes';
 import { freshnessOf } from './freshness';
 import { historyOf } from './queries';
 import { sharedReply } from './sharedReplies';
@@ -20,20 +19,10 @@ interface Parts {
   staleAfter: number;
 }
 
-const freshnessLeft = ({ fetchedAt, staleAt }: Freshness, now: number) => ({
-  fetchedAt,
-  freshFor: Math.floor((staleAt - now) / SECOND),
-});
-
 export function flightRoutes(app: FastifyInstance, { db, cache, clock, staleAfter }: Parts): void {
-  function currentState() {
-    if (!cache.state) throw new ApiError(503, 'source_unavailable', 'The flight source has not been read yet.');
-    return cache.state;
-  }
-
   /** The flights to answer from; the reply is told how fresh those of its direction are. */
   function stateFor(reply: FastifyReply, direction: Direction) {
-    const state = currentState();
+    const state = cache.stateToServe;
     reply.headers(freshnessHeaders(freshnessOf(state.status, direction, staleAfter), state.status.revision, clock()));
     return state;
   }
@@ -51,7 +40,7 @@ export function flightRoutes(app: FastifyInstance, { db, cache, clock, staleAfte
     if (!day)
       throw new ApiError(400, 'day_out_of_range', `The board covers yesterday, today (${today}) and tomorrow in Baku.`);
     const [state, date] = [stateFor(reply, direction), dateOfDay(day, today)];
-    return sharedReply(reply, state, `${date} ${direction}`, () => boardOf(state, date, direction));
+    return sharedReply(reply, state, `${date} ${direction}`, () => ({ body: boardOf(state, date, direction) }));
   });
 
   serve(app, 'flight', ({ params, reply }) => {
@@ -62,26 +51,5 @@ export function flightRoutes(app: FastifyInstance, { db, cache, clock, staleAfte
   serve(app, 'history', ({ params, reply }) => {
     const { flight, state } = flightFor(params.id, reply);
     return historyOf(db, state.status.scope, flight.id);
-  });
-
-  const holdUntilNews = changeHolder(app, cache);
-
-  serve(app, 'changes', async ({ params, reply }) => {
-    const since = Number(params.since);
-    // The client may have heard from an instance that is a moment ahead of this one.
-    if (since > currentState().status.revision) await cache.reload();
-    const freshness = (direction: Direction) => freshnessOf(currentState().status, direction, staleAfter);
-    if (since === currentState().status.revision) {
-      const staleIn = [freshness('dep'), freshness('arr')].map(({ staleAt }) => staleAt - clock());
-      await holdUntilNews(reply, Math.min(...staleIn.filter((ms) => ms > 0)));
-    }
-
-    const [dep, arr, now] = [freshness('dep'), freshness('arr'), clock()];
-    const state = stateFor(reply, arr.staleAt < dep.staleAt ? 'arr' : 'dep');
-    const boards = { dep: freshnessLeft(dep, now), arr: freshnessLeft(arr, now) };
-    return sharedReply(reply, state, `${since} ${boards.dep.freshFor} ${boards.arr.freshFor}`, () => ({
-      ...changesSince(state, since),
-      boards,
-    }));
   });
 }

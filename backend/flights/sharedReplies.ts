@@ -7,18 +7,26 @@ const REPLIES_KEPT = 32;
 /** A shorter reply fits in one packet as it is. */
 const COMPRESS_FROM = 1000;
 
-const repliesOf = new WeakMap<AirportState, QuickLRU<string, { plain: Buffer; gzip?: Buffer }>>();
+export interface Answer {
+  headers?: Record<string, string>;
+  body: unknown;
+}
+
+const repliesOf = new WeakMap<AirportState, QuickLRU<string, Required<Pick<Answer, 'headers'>> & { plain: Buffer; gzip?: Buffer }>>();
 
 const acceptsGzip = (header = '') => /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/.test(header);
 
-/** The JSON of a reply that many clients get alike, built and compressed once for each state and key. */
-export function sharedReply(reply: FastifyReply, state: AirportState, key: string, build: () => unknown): Buffer {
+/** The JSON of an answer that many clients get alike, built and compressed once for each state and key. */
+export function sharedReply(reply: FastifyReply, state: AirportState, key: string, build: () => Answer): Buffer {
   const replies = repliesOf.get(state) ?? new QuickLRU({ maxSize: REPLIES_KEPT });
-  repliesOf.set(state, replies);
-  const bytes = replies.get(key) ?? { plain: Buffer.from(JSON.stringify(build())) };
-  replies.set(key, bytes);
-  reply.header('vary', 'accept-encoding');
-  if (bytes.plain.length < COMPRESS_FROM || !acceptsGzip(reply.request.headers['accept-encoding'])) return bytes.plain;
+  let shared = replies.get(key);
+  if (!shared) {
+    const { headers, body } = build();
+    shared = { headers: { ...headers, vary: 'accept-encoding' }, plain: Buffer.from(JSON.stringify(body)) };
+    repliesOf.set(state, replies.set(key, shared));
+  }
+  reply.headers(shared.headers);
+  if (shared.plain.length < COMPRESS_FROM || !acceptsGzip(reply.request.headers['accept-encoding'])) return shared.plain;
   reply.header('content-encoding', 'gzip');
-  return (bytes.gzip ??= gzipSync(bytes.plain));
+  return (shared.gzip ??= gzipSync(shared.plain));
 }

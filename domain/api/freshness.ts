@@ -24,6 +24,8 @@ export const FRESHNESS_HEADERS = {
   serverTime: 'x-server-time',
 } as const;
 
+export const secondsLeft = (staleAt: number, now: number): number => Math.floor((staleAt - now) / SECOND);
+
 /** Sends the seconds left rather than a time, so that a client with a wrong clock still judges it right. */
 export const freshnessHeaders = (
   { fetchedAt, staleAt, demo }: Freshness,
@@ -31,7 +33,7 @@ export const freshnessHeaders = (
   now: number,
 ): Record<string, string> => ({
   [FRESHNESS_HEADERS.fetchedAt]: fetchedAt,
-  [FRESHNESS_HEADERS.freshFor]: String(Math.floor((staleAt - now) / SECOND)),
+  [FRESHNESS_HEADERS.freshFor]: String(secondsLeft(staleAt, now)),
   [FRESHNESS_HEADERS.demo]: String(demo),
   [FRESHNESS_HEADERS.revision]: String(revision),
   [FRESHNESS_HEADERS.serverTime]: toIso(now),
