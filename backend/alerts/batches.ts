@@ -11,7 +11,7 @@ export type Batch = Audience[];
 const SPLIT_INTO = 32;
 
 const audiencesAmong = (follows: DueFollow[]): Audience[] =>
-  [...groupBy(follows, ({ language, attempts, told }) => `${language} ${attempts} ${told}`).values()].flatMap((alike) =>
+  [...groupBy(follows, (it) => `${it.language} ${it.attempts} ${it.told} ${it.maybeTold}`).values()].flatMap((alike) =>
     inChunks(alike, SEND_LIMITS.tokensEach),
   );
 

@@ -53,6 +53,18 @@ test.each([
     ['landed', 'time', 'landed'],
   ],
   ['landed, and one blank status', arrival, ['landed', null, 'landed'].map(status), ['landed']],
+  [
+    'diverted with an actual time, and one blank',
+    { ...arrival, status: 'diverted', actual: at('13:50') },
+    [status(null), status('diverted')],
+    [],
+  ],
+  [
+    'cancelled, and on again the next morning',
+    { ...status('cancelled'), scheduled: at('22:35') },
+    [{ status: 'scheduled', scheduled: at('07:00', TOMORROW) }, {}],
+    ['reinstated'],
+  ],
   ['diverted, and landed after all', arrival, ['diverted', 'landed'].map(status), ['diverted', 'landed']],
 ])('%s', async (_, fields, reads, expected) => {
   const { server, after } = await following(fields);
@@ -191,4 +203,53 @@ test('a delayed flight that is cancelled between far-apart reads is told, though
   await server.moveTo(ms('16:00'));
   await server.fail(false);
   expect(kinds(await after())).toEqual(['time', 'cancelled']);
+});
+
+test.each(['landed', 'cancelled'])(
+  'once its time has passed, a %s flight whose status goes blank stays so',
+  async (word) => {
+    const { after, flight } = await following({ ...arrival, status: word }, { now: ms('14:30') });
+    expect([await after(status('-'), {}, {}), (await flight()).status]).toEqual([[], word]);
+  },
+);
+
+test('two flights of one number that have stood side by side stay two through a gap in either', async () => {
+  const { server, id, after } = await following();
+  const evening = { scheduled: at('18:00'), gate: 'C3' };
+  await after([{}, evening]);
+  await server.register('local:b', [`${id}-2`]);
+  await server.moveTo(ms('11:00'));
+  expect(await after([{}], [{}, evening], [evening], [{}, { ...evening, status: 'cancelled' }])).toEqual([]);
+  expect(kinds(await server.messages('local:b'))).toEqual(['cancelled']);
+});
+
+test('a flight whose old row stood beside its new one for an hour is re-timed once the old one stays away', async () => {
+  const { server, id, after } = await following();
+  const later = { scheduled: at('23:00') };
+  await after([{}, later]);
+  await server.moveTo(ms('11:00'));
+  await after([later]);
+  await server.moveTo(ms('11:03'));
+  expect(headlines(await after())).toEqual(['Delayed 9 h: 14:00 → 23:00']);
+  expect(await ownRows(server)).toMatchObject([{ id }]);
+});
+
+test('the time that the source was down does not count as time missing', async () => {
+  const { server, after } = await following();
+  await server.fail();
+  await server.moveTo(ms('10:05'));
+  await after([]);
+  await server.fail(false);
+  await server.moveTo(ms('10:05:20'));
+  expect(await after({})).toEqual([]);
+});
+
+test('yesterday’s late flight is marked and told when the source drops all of yesterday', async () => {
+  const late = row('J2 1', { scheduled: at('23:40'), revised: at('01:30', TOMORROW) });
+  const next = row('J2 2', { scheduled: at('02:00', TOMORROW) });
+  const server = await startStandIn([late, next], { now: ms('23:59') });
+  await server.register('local:a', [idOf('J2 1')]);
+  await server.list([next], ms('00:01', TOMORROW));
+  await server.moveTo(ms('00:05', TOMORROW));
+  expect(kinds(await server.messages('local:a'))).toEqual(['unlisted']);
 });

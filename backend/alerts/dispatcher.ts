@@ -3,7 +3,7 @@ import { oneAtATime } from '@gyd/domain/oneAtATime';
 import { type Clock, SECOND } from '@gyd/domain/time';
 import pLimit from 'p-limit';
 import { faultReporter, type Log } from '../core/log';
-import { backOff } from '../core/loop';
+import { backOff, DeadlineError } from '../core/loop';
 import type { Database } from '../core/tables';
 import { deleteDevicesIn } from '../devices/queries';
 import type { FlightCache } from '../flights/cache';
@@ -60,8 +60,8 @@ export function createDispatcher({ db, cache, clock, log, senders, maySend }: Pa
     );
   const noteGone = (follows: DueFollow[]) => note(follows, (tx) => deleteDevicesIn(tx, tokensOf(follows)));
   const noteRefused = (follows: Audience) =>
-    note(follows, (tx, { flightId, attempts }) =>
-      postpone(tx, flightId, tokensOf(follows), clock() + backOff(attempts + 1, RETRY.first, RETRY.most)),
+    note(follows, (tx, first) =>
+      postpone(tx, first, tokensOf(follows), clock() + backOff(first.attempts + 1, RETRY.first, RETRY.most)),
     );
 
   function failed(reason: unknown) {
@@ -92,7 +92,9 @@ export function createDispatcher({ db, cache, clock, log, senders, maySend }: Pa
       refusals = await senders[isLocal ? 'local' : 'phones'].send(sends);
     } catch (error) {
       failed(error);
-      return sends.map(({ audience }) => audience);
+      return sends.map(({ audience, plan }) =>
+        error instanceof DeadlineError ? audience.map((follow) => ({ ...follow, maybeTold: plan.told })) : audience,
+      );
     }
     const refusalOf = new Map(refusals.map((refusal) => [refusal.token, refusal]));
     for (const { audience, plan, push } of sends) {

@@ -129,6 +129,9 @@ test.each([
   ),
 );
 
+test('a boarding that is hours past is not sent, though the flight never got a final status', async () =>
+  expect(await afterOutage([{ gate: 'B2', status: 'boarding' }], ms('20:00'))).toEqual([]));
+
 test('a cancellation that is hours past is not sent', async () =>
   expect(await afterOutage([{ status: 'cancelled' }], ms('14:00') + 2 * HOUR)).toEqual([]));
 

@@ -109,3 +109,17 @@ test('when a send cannot be noted, as on a full disk, it is not repeated', async
   expect([sentTo(), (await server.health()).alertsWaiting]).toEqual([['a'], 0]);
   expect(server.logs).toEqual([expect.stringContaining('Noting alerts failed'), 'Noting alerts works again']);
 });
+
+test('an alert that got no answer may have arrived, so a gate that then changes back is told', async () => {
+  const { gateway, server, aMinuteLater } = await setUp(['ios:a'], { PUSH_GATEWAY_TIMEOUT_SECONDS: '1' });
+  gateway.onReceived = () => new Promise(() => {});
+  await server.list(rowsAt('B2'));
+  gateway.onReceived = () => {};
+  await server.restart();
+  await server.list(rowsAt('A5'));
+  await aMinuteLater();
+  expect(gateway.received.map(({ data }) => data.body.headline)).toEqual([
+    'Gate changed: A5 → B2.',
+    'Gate changed: B2 → A5.',
+  ]);
+});

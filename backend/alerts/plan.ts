@@ -29,9 +29,13 @@ interface Moment {
   now: number;
 }
 
-function planAlert({ told: stored, language }: DueFollow, { stored: { flight, newsRevision }, now }: Moment): Plan {
-  const before = stored === null ? firstTold(flight) : (JSON.parse(stored) as Told);
-  const { change, told } = nextAlert(before, flight, now);
+function planAlert(follow: DueFollow, { stored: { flight, newsRevision }, now }: Moment): Plan {
+  // A revision is the time of its commit.
+  const next = (told: Told) => nextAlert(told, flight, { now, changedAt: newsRevision });
+  let before = follow.told === null ? firstTold(flight) : (JSON.parse(follow.told) as Told);
+  // The flight may have gone back to what they were told, while their phone shows the alert that got no answer.
+  if (follow.maybeTold !== null && !next(before).change) before = JSON.parse(follow.maybeTold) as Told;
+  const { change, told } = next(before);
   const push = change && {
     message: {
       // The same for a second try, so that a phone knows a second copy.
@@ -39,12 +43,12 @@ function planAlert({ told: stored, language }: DueFollow, { stored: { flight, ne
       at: toIso(now),
       kind: change.kind,
       flightId: flight.id,
-      ...wordAlert(translatorFor(language), change, before, flight, now),
+      ...wordAlert(translatorFor(follow.language), change, before, flight, now),
       quiet: change.quiet,
     },
     expiresAt: Math.max(now, toMs(shownTime(flight))) + HOUR,
   };
-  return { push, told: JSON.stringify(told), isUpToDate: !nextAlert(told, flight, now).change, dueAt: null };
+  return { push, told: JSON.stringify(told), isUpToDate: !next(told).change, dueAt: null };
 }
 
 interface CardTold {
@@ -52,8 +56,11 @@ interface CardTold {
   staleAt: number;
 }
 
-function planActivity({ told: stored, language }: DueFollow, { stored: { flight }, readAt, now }: Moment): Plan {
-  const before = stored === null ? null : (JSON.parse(stored) as CardTold);
+function planActivity(
+  { told: stored, maybeTold, language }: DueFollow,
+  { stored: { flight }, readAt, now }: Moment,
+): Plan {
+  const before = stored === null || maybeTold !== null ? null : (JSON.parse(stored) as CardTold);
   const glance = glanceAt(flight, readAt, translatorFor(language), now);
   const current = { news: newsOf(glance.card), staleAt: glance.staleAt };
   const isSame = before?.news === current.news && !glance.isOver;

@@ -23,6 +23,7 @@ export async function dueFollows(db: Database, scope: Scope, now: number, limit:
         'follows.token',
         'flight_id as flightId',
         'told',
+        'maybe_told as maybeTold',
         'attempts',
         'news_revision as newsRevision',
         'language',
@@ -52,14 +53,14 @@ export const saveTold = (
   values: { told: string; told_revision: number; due_at: number | null },
 ) =>
   updateFollows(db, read.flightId, tokens)
-    .set({ ...values, attempts: 0 })
+    .set({ ...values, maybe_told: null, attempts: 0 })
     .where('told', read.told === null ? 'is' : '=', read.told)
     .where('told_revision', '<=', read.newsRevision)
     .execute();
 
-export const postpone = (db: Database, flightId: string, tokens: string[], dueAt: number) =>
+export const postpone = (db: Database, { flightId, maybeTold }: DueFollow, tokens: string[], dueAt: number) =>
   updateFollows(db, flightId, tokens)
-    .set((row) => ({ attempts: row('attempts', '+', 1), due_at: dueAt }))
+    .set((row) => ({ attempts: row('attempts', '+', 1), due_at: dueAt, maybe_told: maybeTold }))
     .execute();
 
 /** How many followers have yet to hear of a change. */

@@ -14,11 +14,7 @@ test.each([
     'a schedule that moves while delayed',
     {},
     [{ ...scheduled('16:20'), ...delayed }, scheduled('15:30'), scheduled('14:00')],
-    [
-      'Delayed 2 h 20 min: 14:00 → 16:20',
-      '50 min earlier: 16:20 → 15:30',
-      'Delayed, new time not announced. It was due at 14:00',
-    ],
+    ['Delayed 2 h 20 min: 14:00 → 16:20', '50 min earlier: 16:20 → 15:30', '1 h 30 min earlier: 15:30 → 14:00'],
   ],
   [
     'a delay past midnight, withdrawn',
@@ -47,6 +43,20 @@ test.each([
   ],
   ['a delay with no estimate, withdrawn', delayed, [{ status: 'On time' }], ['On time again: 14:00']],
   ['an estimate that goes blank while delayed', { ...revised('15:00'), ...delayed }, [{ revised: null }], []],
+  ['an earlier schedule, marked delayed', {}, [{ ...scheduled('12:00'), ...delayed }], ['2 h earlier: 14:00 → 12:00']],
+  [
+    'a new schedule with an unreadable estimate',
+    revised('15:00'),
+    [{ ...scheduled('19:00'), revised: 'to be determined' }],
+    ['Delayed 4 h: 15:00 → 19:00'],
+  ],
+  [
+    'an unknown word during a delay',
+    { ...revised('16:00'), ...delayed },
+    [{ status: 'Next info', revised: null }, {}],
+    [],
+  ],
+  ['one blank status during a delay with no estimate', delayed, [{ status: null }, delayed], []],
   ['an estimate that is to be announced', revised('15:00'), [{ revised: 'TBA' }], []],
 ])('%s', async (_, fields, reads, expected) => {
   const messages = await (await following(fields)).after(...reads);

@@ -36,6 +36,8 @@ export function createLoop(
   };
 }
 
+export class DeadlineError extends Error {}
+
 /** Runs `task` with a signal that aborts when `outer` does or the time is up. */
 export async function withDeadline<T>(
   ms: number,
@@ -44,7 +46,7 @@ export async function withDeadline<T>(
 ): Promise<T> {
   const deadline = new AbortController();
   const passOn = () => deadline.abort(outer?.reason);
-  const timer = setTimeout(() => deadline.abort(new Error(`no answer within ${ms / 1000} s`)), ms);
+  const timer = setTimeout(() => deadline.abort(new DeadlineError(`no answer within ${ms / 1000} s`)), ms);
   const givenUp = new Promise<never>((_, reject) =>
     deadline.signal.addEventListener('abort', () => reject(deadline.signal.reason as Error)),
   );

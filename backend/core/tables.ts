@@ -31,6 +31,8 @@ export interface Tables {
     scope: Scope | null;
     /** What this follower has been told, in JSON. Null until there is a first word. */
     told: Generated<string | null>;
+    /** What they have been told instead, if a send that got no answer in time did arrive. */
+    maybe_told: Generated<string | null>;
     /** Nothing is owed while this is the flight's `news_revision`. */
     told_revision: Generated<number>;
     /** Failed sends in a row. */

@@ -17,12 +17,15 @@ interface Tables {
     Record<'polled_at' | 'read_at' | 'changed_at' | 'rows_skipped', number> & { generated_at: number | null };
   sources: { scope: string; revision: number; status: string };
   flights: { scope: string; id: string; record: string };
-  history: { scope: string; flight_id: string; field: string; at: number };
+  history: { scope: string; flight_id: string; field: string; at: number; seq: number; from_value: string | null };
   follows: { token: string; flight_id: string; scope: string | null; told: string | null; told_revision: number };
   owed_alerts: { token: string; flight_id: string; scope: string; kind: string; from_value: string | null };
 }
 
 const DAY = 86_400_000;
+
+/** "1.0" and "T2 Satellite" were terminals of their own. They are T1 and T2 now, which must not pass for a move. */
+const respelled = (terminal: string) => terminal.replace(/^T?(\d+) (0|SATELLITE)$/, 'T$1');
 
 function newRecord({ flight: old, announced, missingSince }: OldRecord, readAt: number, statusChangedAt?: number) {
   const plausible = (time: string | null) =>
@@ -42,41 +45,41 @@ function newRecord({ flight: old, announced, missingSince }: OldRecord, readAt: 
       ...{ status, revised, actual, cityPosition: null, firstScheduled: null, movedAt: null, formerGate: null },
       finishedAt: hasFinished ? new Date(finishedAt).toISOString().replace('.000Z', 'Z') : null,
     },
-    missingSince,
+    missing: missingSince && { since: missingSince, lastListedAt: missingSince },
     said: { status: old.status, actual },
     lastKnown: { building: announced.building, gate: old.gate ?? announced.gate, checkInDesk: old.checkInDesk },
     formerIds: [],
-    ...{ firstRevision: 1, revision: 1, newsRevision: 1 },
+    // Where a re-timed flight was taken for a new one, the one that went missing is the elder.
+    ...{ firstRevision: missingSince ? 1 : 2, revision: 1, newsRevision: 1 },
   };
 }
 
 /** What was announced of a flight, less the alerts that this follower is still owed, by their kind. */
-function toldOf({ flight, announced: { calledOff, ...announced } }: OldRecord, owed: Map<string, string | null>) {
+function toldOf(
+  { flight, announced: { calledOff, ...announced } }: OldRecord,
+  owed: Map<string, string | null>,
+  formerTime?: string | null,
+) {
   const isOwed = (...kinds: string[]) => kinds.some((kind) => owed.has(kind));
   const [, terminal, terminalHall = null] =
     /^(.+?)(?: (North|South|East|West))?$/.exec(owed.get('terminal') ?? '') ?? [];
-  const time = owed.get('time');
+  // A small change was owed from the last time told aloud, to which it may have returned.
+  const time = owed.get('time') === announced.time ? formerTime : owed.get('time');
   return JSON.stringify({
     ...announced,
     city: { code: flight.cityCode, name: flight.cityNames.en },
     isDelayUntimed: flight.status === 'delayed' && (flight.revised ?? flight.scheduled) <= flight.scheduled,
     setback: isOwed('cancelled', 'diverted') ? null : isOwed('reinstated') ? 'cancelled' : calledOff,
-    ...(isOwed('gate') && { gate: owed.get('gate') }),
-    ...(isOwed('terminal') && { building: terminal ? { terminal, terminalHall } : null }),
+    ...(isOwed('gate', 'terminal') && { gate: owed.get('gate') ?? null }),
+    ...(isOwed('terminal') && { building: terminal ? { terminal: respelled(terminal), terminalHall } : null }),
     ...(time && { time, timeAloud: time }),
     ...(isOwed('checkin', 'boarding', 'landed') && { stage: null }),
   });
 }
 
 async function carryFlightsOver(db: Kysely<Tables>, scope: string, readAt: number) {
-  const statusChanges = await db
-    .selectFrom('history')
-    .select(['flight_id', db.fn.max('at').as('at')])
-    .where('scope', '=', scope)
-    .where('field', '=', 'status')
-    .groupBy('flight_id')
-    .execute();
-  const statusChangedAt = new Map(statusChanges.map((change) => [change.flight_id, change.at]));
+  const history = await db.selectFrom('history').selectAll().where('scope', '=', scope).orderBy('seq').execute();
+  const lastChange = new Map(history.map((entry) => [`${entry.field} ${entry.flight_id}`, entry]));
   const owed = new Map<string, Map<string, Map<string, string | null>>>();
   for (const alert of await db.selectFrom('owed_alerts').selectAll().where('scope', '=', scope).execute()) {
     const followers = owed.get(alert.flight_id) ?? new Map<string, Map<string, string | null>>();
@@ -85,10 +88,12 @@ async function carryFlightsOver(db: Kysely<Tables>, scope: string, readAt: numbe
   }
 
   for (const { id, record } of await db.selectFrom('flights').selectAll().where('scope', '=', scope).execute()) {
-    const old = JSON.parse(record) as OldRecord;
+    const old = JSON.parse(record, (key, value: unknown) =>
+      key === 'terminal' && typeof value === 'string' ? respelled(value) : value,
+    ) as OldRecord;
     await db
       .updateTable('flights')
-      .set({ record: JSON.stringify(newRecord(old, readAt, statusChangedAt.get(id))) })
+      .set({ record: JSON.stringify(newRecord(old, readAt, lastChange.get(`status ${id}`)?.at)) })
       .where('scope', '=', scope)
       .where('id', '=', id)
       .execute();
@@ -99,7 +104,7 @@ async function carryFlightsOver(db: Kysely<Tables>, scope: string, readAt: numbe
     await follows.set({ told: toldOf(old, new Map()), told_revision: 1 }).execute();
     for (const [token, alerts] of owed.get(id) ?? [])
       await follows
-        .set({ told: toldOf(old, alerts), told_revision: 0 })
+        .set({ told: toldOf(old, alerts, lastChange.get(`time ${id}`)?.from_value), told_revision: 0 })
         .where('token', '=', token)
         .execute();
   }
@@ -112,6 +117,7 @@ export const toldMigration: Migration = {
       'create table sources (scope text primary key, revision bigint not null, status text not null)',
       'alter table flights add column news_revision bigint not null default 1',
       'alter table follows add column told text',
+      'alter table follows add column maybe_told text',
       'alter table follows add column told_revision bigint not null default 0',
       'alter table follows add column attempts integer not null default 0',
       'alter table follows add column due_at bigint',
@@ -122,7 +128,7 @@ export const toldMigration: Migration = {
       const { scope, feed, polled_at: revision } = reading;
       const board = { readAt: reading.read_at, failures: 0 };
       const status = JSON.stringify({
-        ...{ scope, feed, revision, oldestRevision: revision, boards: { dep: board, arr: board } },
+        ...{ scope, feed, revision, earlierRevisions: [], boards: { dep: board, arr: board } },
         ...{ changedAt: reading.changed_at, generatedAt: reading.generated_at, rowsSkipped: reading.rows_skipped },
       });
       await db.insertInto('sources').values({ scope, revision, status }).execute();

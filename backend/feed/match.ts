@@ -1,6 +1,6 @@
 import type { Flight } from '@gyd/domain/flights/flight';
 import { numberKey } from '@gyd/domain/flights/number';
-import { outcomeOf } from '@gyd/domain/flights/phase';
+import { expectedTime, outcomeOf, phaseOf } from '@gyd/domain/flights/phase';
 import { cityOf, isSameCity } from '@gyd/domain/flights/sameness';
 import { compareText } from '@gyd/domain/text';
 import { HOUR, toMs } from '@gyd/domain/time';
@@ -12,7 +12,7 @@ export const SAME_FLIGHT_WITHIN = 6 * HOUR;
 const RETIMED_WITHIN = 18 * HOUR;
 const TIE_BREAKERS = ['number', 'gate', 'terminal', 'terminalHall', 'revised', 'actual', 'checkInDesk'] as const;
 
-type Listed = Omit<FeedRow, 'unread'>;
+type Listed = Omit<FeedRow, 'unread' | 'isStatusBlank'>;
 type Pair = [FeedRow, Flight];
 
 export const timeApart = (a: Listed, b: Listed): number => Math.abs(toMs(a.scheduled) - toMs(b.scheduled));
@@ -74,8 +74,12 @@ const closestFirst = (pairs: Pair[]) =>
         compareRows(a.row, b.row),
     );
 
+/** A cancelled flight may come back at another time, until its own has passed. */
+const hasYetToOperate = (flight: Flight, now: number) =>
+  outcomeOf(flight) === 'pending' || (phaseOf(flight) === 'cancelled' && now < toMs(expectedTime(flight)));
+
 /** The row of each known flight that has one, by the flight's id. No row serves two flights. */
-export function matchRows(rows: FeedRow[], flights: Flight[]): Map<string, FeedRow> {
+export function matchRows(rows: FeedRow[], flights: Flight[], now: number): Map<string, FeedRow> {
   const matches = new Map<string, FeedRow>();
   const free = new Set(rows);
   function take(pairs: Pair[]) {
@@ -85,7 +89,7 @@ export function matchRows(rows: FeedRow[], flights: Flight[]): Map<string, FeedR
 
   take(pairsByNumber(rows, flights));
   if (free.size === 0) return matches;
-  const retimedAs = lookAlikesAmong(flights.filter((it) => !matches.has(it.id) && outcomeOf(it) === 'pending'));
+  const retimedAs = lookAlikesAmong(flights.filter((it) => !matches.has(it.id) && hasYetToOperate(it, now)));
   take([...free].flatMap((row) => retimedAs(row).map((flight): Pair => [row, flight])));
   return matches;
 }

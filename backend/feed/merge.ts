@@ -4,7 +4,7 @@ import { isSameSign } from '@gyd/domain/flights/sameness';
 import { buildingOf, isMove, isWithin } from '@gyd/domain/flights/terminal';
 import { toIso } from '@gyd/domain/time';
 import type { FlightRecord } from '../flights/state';
-import { finishedAt, isUnprovenReturn, nextProgress, type ReadTimes, withPhaseAsStatus } from './progress';
+import { finishedAt, nextProgress, type ReadTimes, withPhaseAsStatus } from './progress';
 import type { FeedRow, RowPart } from './source';
 
 const FIELDS_OF: Partial<Record<RowPart, (keyof Flight)[]>> = {
@@ -12,7 +12,7 @@ const FIELDS_OF: Partial<Record<RowPart, (keyof Flight)[]>> = {
   building: ['terminal', 'terminalHall'],
 };
 
-export function newFlight(id: string, { unread: _, ...row }: FeedRow, demo: boolean): Flight {
+export function newFlight(id: string, { unread: _, isStatusBlank: __, ...row }: FeedRow, demo: boolean): Flight {
   return {
     id,
     ...row,
@@ -30,7 +30,7 @@ export function newRecord(id: string, row: FeedRow, demo: boolean, readAt: numbe
   const flight = withPhaseAsStatus(newFlight(id, row, demo));
   return {
     flight: { ...flight, finishedAt: finishedAt(flight, { readAt, previousReadAt: -Infinity }) },
-    missingSince: null,
+    missing: null,
     said: { status: row.status, actual: row.actual },
     lastKnown: { building: buildingOf(row), gate: row.gate, checkInDesk: row.checkInDesk },
     formerIds: [],
@@ -56,7 +56,10 @@ function keptNumbers(
 /** The row, with the known value in place of each part that was not read. */
 function withUnreadParts(known: Flight, row: FeedRow): FeedRow {
   if (row.unread.length === 0) return row;
-  const fields = row.unread.flatMap((part) => FIELDS_OF[part] ?? [part as keyof Flight]);
+  const fields = row.unread
+    // An estimate belongs to the schedule that it was made for.
+    .filter((part) => part !== 'revised' || row.scheduled === known.scheduled)
+    .flatMap((part) => FIELDS_OF[part] ?? [part as keyof Flight]);
   return { ...row, ...Object.fromEntries(fields.map((field) => [field, known[field]])) };
 }
 
@@ -90,8 +93,6 @@ function nextPlace({ flight: known, lastKnown: last }: FlightRecord, row: FeedRo
 export function mergeRow(record: FlightRecord, given: FeedRow, times: ReadTimes): FlightRecord {
   const { flight: known, formerIds, firstRevision } = record;
   const row = withUnreadParts(known, given);
-  const rest = { missingSince: null, said: { status: row.status, actual: row.actual }, formerIds, firstRevision };
-  if (isUnprovenReturn(record, row)) return { flight: known, lastKnown: record.lastKnown, ...rest };
   const { place, lastKnown } = nextPlace(record, row, times.readAt);
   const flight = Object.assign(
     newFlight(known.id, row, known.demo),
@@ -99,5 +100,6 @@ export function mergeRow(record: FlightRecord, given: FeedRow, times: ReadTimes)
     place,
     nextProgress(record, row, times),
   );
-  return { flight, lastKnown, ...rest };
+  const said = { status: row.status, actual: row.actual };
+  return { flight, missing: null, said, lastKnown, formerIds, firstRevision };
 }

@@ -26,9 +26,9 @@ export function usableRows({ rows, skipped }: Snapshot, now: number): FeedRow[] 
 /** No row has changed for an hour, though several flights fell due in it. */
 export function isFrozen({ flights, status: { changedAt } }: AirportState, now: number): boolean {
   if (now - changedAt < FROZEN_AFTER) return false;
-  const fellDue = [...flights.values()].filter(({ flight, missingSince }) => {
+  const fellDue = [...flights.values()].filter(({ flight, missing }) => {
     const due = toMs(expectedTime(flight));
-    return missingSince === null && outcomeOf(flight) === 'pending' && due > changedAt && due <= now;
+    return !missing && outcomeOf(flight) === 'pending' && due > changedAt && due <= now;
   });
   return fellDue.length >= SEVERAL;
 }

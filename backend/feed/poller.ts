@@ -11,6 +11,7 @@ import { moveFollows } from '../devices/queries';
 import type { FlightCache } from '../flights/cache';
 import { afterFailure, staleDirections } from '../flights/freshness';
 import { addHistory, deleteFlights, loadStatuses, saveFlights, saveStatus } from '../flights/queries';
+import { revised, revisionAfter } from '../flights/revisions';
 import type { AirportState, BoardStatus, SourceStatus, StoredFlight } from '../flights/state';
 import { isFrozen, usableRows } from './plausibility';
 import { reconcile } from './reconcile';
@@ -64,7 +65,7 @@ export function createPoller({ db, cache, source, clock, log, staleAfter }: Part
     const stored = last && (await cache.withFlights(last));
     const known = stored?.flights ?? new Map<string, StoredFlight>();
     const shownRevision = Math.max(statuses[0]?.revision ?? 0, cache.state?.status.revision ?? 0);
-    const revision = Math.max(shownRevision + 1, Math.floor(now));
+    const revision = revisionAfter(shownRevision, now);
 
     const lastGeneratedAt = last?.feed === cache.feed ? last.generatedAt : null;
     const generatedAt = (snapshot.generatedAt ?? Infinity) <= now + CLOCK_FAST_AT_MOST ? snapshot.generatedAt : null;
@@ -91,11 +92,11 @@ export function createPoller({ db, cache, source, clock, log, staleAfter }: Part
 
     const lost = stored && lostDirection(rows, stored);
     const startsOver = !last || last !== statuses[0] || merged.length > 0;
-    const status: SourceStatus = {
+    let status: SourceStatus = {
       scope,
       feed: cache.feed,
       revision: shownRevision,
-      oldestRevision: startsOver ? revision : last.oldestRevision,
+      earlierRevisions: last?.earlierRevisions ?? [],
       boards: eachBoard((it): BoardStatus =>
         last && it === lost ? afterFailure(last.boards[it]) : { readAt, failures: 0 },
       ),
@@ -103,7 +104,8 @@ export function createPoller({ db, cache, source, clock, log, staleAfter }: Part
       generatedAt: isOlderCopy ? lastGeneratedAt : (generatedAt ?? lastGeneratedAt),
       rowsSkipped: snapshot.skipped.length,
     };
-    if (startsOver || flights || changesStaleness(status, now)) status.revision = revision;
+    if (startsOver) status = { ...status, revision, earlierRevisions: [] };
+    else if (flights || changesStaleness(status, now)) status = revised(status, revision);
 
     await db.transaction().execute(async (tx) => {
       await saveStatus(tx, status, last?.revision ?? null);
@@ -128,8 +130,8 @@ export function createPoller({ db, cache, source, clock, log, staleAfter }: Part
       readAt: Math.min(shown.boards[it].readAt, knownUntil),
     }));
     if (deepEqual(boards, shown.boards)) return;
-    const status = { ...shown, boards };
-    if (changesStaleness(status, now)) status.revision = Math.max(shown.revision + 1, Math.floor(now));
+    let status = { ...shown, boards };
+    if (changesStaleness(status, now)) status = revised(status, revisionAfter(shown.revision, now));
     cache.show({ status, flights });
     await saveStatus(db, status, shown.revision).catch(() => {});
   }

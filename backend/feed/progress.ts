@@ -1,5 +1,12 @@
 import type { Flight, FlightStatus } from '@gyd/domain/flights/flight';
-import { expectedTime, outcomeOf, phaseOf, plannedTime, type Progress } from '@gyd/domain/flights/phase';
+import {
+  expectedTime,
+  isDelayUntimed,
+  outcomeOf,
+  phaseOf,
+  plannedTime,
+  type Progress,
+} from '@gyd/domain/flights/phase';
 import { toIso, toMs } from '@gyd/domain/time';
 import type { FlightRecord } from '../flights/state';
 import type { FeedRow } from './source';
@@ -19,17 +26,10 @@ const saysPending = (row: Progress, status: FlightStatus = row.status) =>
 export const withPhaseAsStatus = <T extends Progress>(flight: T): T =>
   outcomeOf(flight) === 'operated' && saysPending(flight) ? { ...flight, status: phaseOf(flight) } : flight;
 
-/** A cancellation is only undone, and a landing only by a mere blank, once two reads in a row agree. */
-export function isUnprovenReturn({ flight, said }: FlightRecord, row: FeedRow): boolean {
-  if (outcomeOf(flight) === 'pending' || outcomeOf(row) !== 'pending' || row.status === 'unknown') return false;
-  const saidSoBefore = said.status !== 'unknown' && outcomeOf({ ...row, ...said }) === 'pending';
-  return !saidSoBefore && (outcomeOf(flight) === 'calledOff' || row.status === 'scheduled');
-}
-
-/** The source takes a departure or landing back, and leaves its actual time in the row. */
+/** The actual time is an old one that the source has left in the row, and says nothing of the flight now. */
 function isActualLeftOver({ flight: known, said }: FlightRecord, row: FeedRow): boolean {
   if (row.actual === null || row.actual !== said.actual || !saysPending(row)) return false;
-  if (known.actual === null) return true;
+  if (outcomeOf(known) !== 'operated') return true;
   const goesBackTo = (...statuses: FlightStatus[]) => !saysPending(row, said.status) && statuses.includes(row.status);
   if (row.direction === 'arr') return goesBackTo('en_route', 'delayed');
   const isEstimateLater = row.revised !== null && toMs(row.revised) > toMs(row.actual);
@@ -39,35 +39,52 @@ function isActualLeftOver({ flight: known, said }: FlightRecord, row: FeedRow): 
   );
 }
 
+/** Whether a row that shows the flight as still to come is too weak a word for that, so that what is known stands. */
+function isUnproven({ flight: known, said }: FlightRecord, row: FeedRow, readAt: number): boolean {
+  if (outcomeOf(known) === 'pending')
+    return row.isStatusBlank && said.status === 'delayed' && isDelayUntimed(known) && row.revised === null;
+  if (row.status === 'unknown' || (row.isStatusBlank && readAt > toMs(expectedTime(row)))) return true;
+  const isSecondRead =
+    said.status !== 'unknown' && saysPending(row, said.status) && (said.actual === null || said.actual === row.actual);
+  return !isSecondRead && (outcomeOf(known) === 'calledOff' || row.status === 'scheduled');
+}
+
 /** The flight's own time, held between the last read that did not show it finished and the first that did. */
 export function finishedAt(flight: Progress, { readAt, previousReadAt }: ReadTimes): string | null {
   if (outcomeOf(flight) === 'pending') return null;
   return toIso(Math.min(readAt, Math.max(previousReadAt, toMs(flight.actual ?? expectedTime(flight)))));
 }
 
+const progressOf = ({ direction, status, scheduled, revised, actual }: Progress) => ({
+  direction,
+  status,
+  scheduled,
+  revised,
+  actual,
+});
+
 export function nextProgress(
   record: FlightRecord,
   row: FeedRow,
   times: ReadTimes,
-): Progress & Pick<Flight, 'finishedAt'> {
+): Progress & Pick<Flight, 'firstScheduled' | 'finishedAt'> {
   const known = record.flight;
-  const { direction, scheduled } = row;
-  // A word that we do not know is no proof that a finished flight is on again.
-  const staysFinished = row.status === 'unknown' && outcomeOf(known) !== 'pending';
-  const next = withPhaseAsStatus({
-    direction,
-    scheduled,
-    firstScheduled: plannedTime(known) === scheduled ? null : plannedTime(known),
-    status: staysFinished ? known.status : row.status,
-    revised: row.revised,
-    actual: isActualLeftOver(record, row) ? null : row.actual,
-  });
+  let next = withPhaseAsStatus({ ...progressOf(row), actual: isActualLeftOver(record, row) ? null : row.actual });
+  if (outcomeOf(next) === 'pending' && isUnproven(record, row, times.readAt)) next = progressOf(known);
+  // A word that we do not know may well be about the delay.
+  if (next.status === 'unknown' && known.status === 'delayed') next.status = 'delayed';
 
   // Only while the schedule can still be kept is a blank estimate a return to it.
+  const { scheduled } = next;
   const canKeepSchedule = outcomeOf(next) === 'pending' && next.status !== 'delayed' && times.readAt <= toMs(scheduled);
-  if (row.revised === null && scheduled === known.scheduled && !canKeepSchedule) next.revised = known.revised;
+  if (next.revised === null && scheduled === known.scheduled && !canKeepSchedule) next.revised = known.revised;
+
   const hadFinished = outcomeOf(known) === outcomeOf(next) && known.finishedAt;
   // A cancelled row may go back to its first time, but the flight was on until its last one.
   const wasOnUntil = Math.max(times.previousReadAt, outcomeOf(next) === 'calledOff' ? toMs(expectedTime(known)) : 0);
-  return { ...next, finishedAt: hadFinished || finishedAt(next, { ...times, previousReadAt: wasOnUntil }) };
+  return {
+    ...next,
+    firstScheduled: plannedTime(known) === scheduled ? null : plannedTime(known),
+    finishedAt: hadFinished || finishedAt(next, { ...times, previousReadAt: wasOnUntil }),
+  };
 }

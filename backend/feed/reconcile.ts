@@ -1,27 +1,15 @@
-import type { Direction, Flight, HistoryEntry } from '@gyd/domain/flights/flight';
+import type { Flight, HistoryEntry } from '@gyd/domain/flights/flight';
 import { diffFlight } from '@gyd/domain/flights/history';
 import { makeFlightId } from '@gyd/domain/flights/id';
-import { outcomeOf } from '@gyd/domain/flights/phase';
-import { bakuDate, toIso } from '@gyd/domain/time';
+import { toIso } from '@gyd/domain/time';
 import { deepEqual } from 'fast-equals';
 import type { FlightRecord, StoredFlight } from '../flights/state';
 import { compareRows, matchRows } from './match';
 import { mergeRow, newRecord } from './merge';
+import { noteMissing } from './missing';
 import { noteSettled, settledRows } from './settled';
-import type { FeedRow } from './source';
+import type { FeedRow, Listing } from './source';
 import { findTwins } from './twins';
-
-/** What one read of the source listed. */
-export interface Listing {
-  rows: FeedRow[];
-  demo: boolean;
-  readAt: number;
-  previousReadAt: Record<Direction, number>;
-  /** How long a flight may be missing before it is marked. */
-  unconfirmedAfter: number;
-  /** The revision that its changes will have. */
-  revision: number;
-}
 
 export interface Reconciled {
   /** Every record that differs from the stored one. */
@@ -35,9 +23,6 @@ export interface Reconciled {
 
 type Known = ReadonlyMap<string, StoredFlight>;
 
-const boardOf = ({ direction, scheduled }: Pick<Flight, 'direction' | 'scheduled'>) =>
-  `${direction} ${bakuDate(scheduled)}`;
-
 function addNew(rows: FeedRow[], known: Known, { demo, readAt, revision }: Listing): FlightRecord[] {
   const given = new Set<string>();
   return rows.sort(compareRows).map((row) => {
@@ -45,18 +30,6 @@ function addNew(rows: FeedRow[], known: Known, { demo, readAt, revision }: Listi
     for (let ordinal = 2; known.has(id) || given.has(id); ordinal++) id = makeFlightId(row, ordinal);
     given.add(id);
     return newRecord(id, row, demo, readAt, revision);
-  });
-}
-
-/** A missing flight is kept as it was, and marked once it has stayed missing from a board that is otherwise listed. */
-function noteMissing(missing: FlightRecord[], { rows, readAt, previousReadAt, unconfirmedAfter }: Listing) {
-  const expected = missing.filter(({ flight }) => outcomeOf(flight) === 'pending' && !flight.unconfirmedSince);
-  const listedBoards = new Set(expected.length > 0 ? rows.map(boardOf) : []);
-  return expected.flatMap((record): FlightRecord[] => {
-    const { flight, missingSince } = record;
-    if (missingSince === null) return [{ ...record, missingSince: previousReadAt[flight.direction] }];
-    if (readAt - missingSince < unconfirmedAfter || !listedBoards.has(boardOf(flight))) return [];
-    return [{ ...record, flight: { ...flight, unconfirmedSince: toIso(missingSince) } }];
   });
 }
 
@@ -84,10 +57,11 @@ export function reconcile(known: Known, listing: Listing): Reconciled {
     ...matchRows(
       rows.filter((row) => !taken.has(row)),
       [...known.values()].flatMap(({ flight }) => (settled.has(flight.id) ? [] : flight)),
+      readAt,
     ),
   ]);
   const remaining = new Map<string, FlightRecord>(known);
-  const merged = findTwins(known, matches, revision).map(({ elder, younger, row }) => {
+  const merged = findTwins(known, matches, listing).map(({ elder, younger, row }) => {
     const [id, into] = [younger.flight.id, elder.flight.id];
     matches.set(into, row);
     remaining.set(into, { ...elder, formerIds: [...new Set([...elder.formerIds, ...younger.formerIds, id])] });

@@ -109,7 +109,7 @@ function readRow(raw: unknown, doubts: string[]): FeedRow {
 
   const status = optional(() => {
     const word = text('status');
-    return word === null ? 'scheduled' : required(statusMeant(word, direction), word, 'status', 'a known word');
+    return word === null ? undefined : required(statusMeant(word, direction), word, 'status', 'a known word');
   });
   const [cityCode, cityName] = [optional(() => readCityCode(field('cityCode'))), optional(() => text('cityName'))];
   optional(() => required(cityCode ?? cityName, null, 'the city', 'known'), 'city');
@@ -128,11 +128,12 @@ function readRow(raw: unknown, doubts: string[]): FeedRow {
     terminalHall: building?.terminalHall ?? null,
     gate: sign('gate'),
     checkInDesk: sign('checkInDesk'),
-    status: status ?? 'unknown',
+    status: status === undefined ? 'scheduled' : (status ?? 'unknown'),
     checkInOpen: time('checkInOpen'),
     boardingStart: time('boardingStart'),
     position: optional(() => readPosition(field('position')), 'position'),
     unread,
+    isStatusBlank: status === undefined,
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Flight } from '@gyd/domain/flights/flight';
+import type { Direction, Flight } from '@gyd/domain/flights/flight';
 import type { Scope } from '../core/tables';
 
 /** Parts of a row that a source may fail to give. */
@@ -12,6 +12,8 @@ export type FeedRow = Omit<
 > & {
   /** The parts that were not understood or not fetched yet. They are blank here, and the known ones stand. */
   unread: RowPart[];
+  /** Its status is `scheduled` only because the source gave none. */
+  isStatusBlank: boolean;
 };
 
 export interface Rows {
@@ -25,6 +27,18 @@ export interface Rows {
 export interface Snapshot extends Rows {
   scope: Scope;
   generatedAt: number | null;
+}
+
+/** What one read of the source listed. */
+export interface Listing {
+  rows: FeedRow[];
+  demo: boolean;
+  readAt: number;
+  previousReadAt: Record<Direction, number>;
+  /** How long a flight may be missing before it is marked. */
+  unconfirmedAfter: number;
+  /** The revision that its changes will have. */
+  revision: number;
 }
 
 export interface Source {

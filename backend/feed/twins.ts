@@ -1,12 +1,10 @@
-import { outcomeOf } from '@gyd/domain/flights/phase';
+import { expectedTime, outcomeOf } from '@gyd/domain/flights/phase';
 import { compareText } from '@gyd/domain/text';
-import { HOUR } from '@gyd/domain/time';
+import { toMs } from '@gyd/domain/time';
 import type { FlightRecord } from '../flights/state';
 import { lookAlikesAmong, SAME_FLIGHT_WITHIN, timeApart } from './match';
-import type { FeedRow } from './source';
-
-/** Look-alikes that have stood side by side for longer are two flights, unless they are plain doubles. */
-const TWIN_IS_NEW_FOR = 3 * HOUR;
+import { hasStayedMissing, lastListedAt } from './missing';
+import type { FeedRow, Listing } from './source';
 
 export interface Twins {
   /** The flight that people could follow first. It takes the row. */
@@ -18,20 +16,26 @@ export interface Twins {
 const byAge = (a: FlightRecord, b: FlightRecord) =>
   a.firstRevision - b.firstRevision || compareText(a.flight.id, b.flight.id);
 
-function areOne(listed: FlightRecord, missing: FlightRecord, revision: number): boolean {
+/** A merge cannot be undone, so look-alikes that have stood side by side for a while outlast a short gap. */
+function areOne(listed: FlightRecord, missing: FlightRecord, listing: Listing): boolean {
+  const sideBySideFor = lastListedAt(missing, listing) - Math.max(listed.firstRevision, missing.firstRevision);
+  const isNew = sideBySideFor <= listing.unconfirmedAfter;
+  if (!isNew && !hasStayedMissing(missing, listing)) return false;
+
   const apart = timeApart(listed.flight, missing.flight);
   if (apart === 0 && outcomeOf(listed.flight) === outcomeOf(missing.flight)) return true;
-  const youngerSince = Math.max(listed.firstRevision, missing.firstRevision);
-  if (listed.firstRevision === missing.firstRevision || revision - youngerSince > TWIN_IS_NEW_FOR) return false;
-  const isRetimed = missing.firstRevision < listed.firstRevision && outcomeOf(missing.flight) === 'pending';
-  return isRetimed || apart <= SAME_FLIGHT_WITHIN;
+  const isRetimed =
+    missing.firstRevision < listed.firstRevision &&
+    outcomeOf(missing.flight) === 'pending' &&
+    (isNew || listing.readAt < toMs(expectedTime(missing.flight)));
+  return isRetimed || (isNew && listed.firstRevision !== missing.firstRevision && apart <= SAME_FLIGHT_WITHIN);
 }
 
 /** Finds the flights that the source listed twice and now lists once. `matches` holds the rows by flight id. */
 export function findTwins(
   known: ReadonlyMap<string, FlightRecord>,
   matches: ReadonlyMap<string, FeedRow>,
-  revision: number,
+  listing: Listing,
 ): Twins[] {
   const records = [...known.values()];
   const missing = records.filter(({ flight }) => !matches.has(flight.id) && outcomeOf(flight) !== 'operated');
@@ -43,7 +47,7 @@ export function findTwins(
     const other = (row ? missingLike(listed.flight) : [])
       .map(({ id }) => known.get(id) as FlightRecord)
       .sort(byAge)
-      .find((it) => !taken.has(it) && areOne(listed, it, revision));
+      .find((it) => !taken.has(it) && areOne(listed, it, listing));
     if (!row || !other) return [];
     taken.add(other);
     return byAge(listed, other) < 0 ? { elder: listed, younger: other, row } : { elder: other, younger: listed, row };

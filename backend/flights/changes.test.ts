@@ -84,6 +84,10 @@ test('when every arrival vanishes, only those boards go stale, and departures st
 test.each([
   ['a revision from before its first read', (_, since) => since - 1],
   ['a revision that it has not reached', (_, since) => since + 1],
+  [
+    'a revision between two of its own, as after a restore',
+    (server, since) => server.list([row('J2 4'), ...ROWS], ms('10:01')).then(() => since + 1),
+  ],
   ['a twin that has gone', (server) => server.list([...ROWS, ROWS[0]]).then(() => server.list(ROWS))],
   ['over 250 changed flights', (server) => server.list(Array.from({ length: 251 }, (_, at) => row(`TK ${at}`)))],
   ['another source', (server) => server.restart({ FEED: 'demo' })],

@@ -23,9 +23,10 @@ interface Parts {
 
 /** The flights that changed after a revision, or "start over" where they would not tell the whole story. */
 function changesSince(since: number, state: AirportState, staleAfter: number, now: number): Answer {
-  const { revision, oldestRevision } = state.status;
+  const { revision, earlierRevisions } = state.status;
   const changed = [...state.flights.values()].filter((stored) => stored.revision > since);
-  const startOver = since < oldestRevision || since > revision || changed.length > LIMITS.changedFlights;
+  const isKnown = since === revision || earlierRevisions.includes(since);
+  const startOver = !isKnown || changed.length > LIMITS.changedFlights;
   const [dep, arr] = [freshnessOf(state.status, 'dep', staleAfter), freshnessOf(state.status, 'arr', staleAfter)];
   const asBoard = ({ fetchedAt, staleAt }: Freshness) => ({ fetchedAt, freshFor: secondsLeft(staleAt, now) });
   const body: ReplyOf<'changes'> = {

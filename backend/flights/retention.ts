@@ -4,6 +4,7 @@ import type { Database } from '../core/tables';
 import { endFollowsOf } from '../devices/queries';
 import type { FlightCache } from './cache';
 import { deleteFlights, saveStatus } from './queries';
+import { revised, revisionAfter } from './revisions';
 
 /** Whole days before today for which flights and their history are kept. */
 export const DAYS_KEPT = 3;
@@ -23,7 +24,7 @@ export async function dropOldFlights(db: Database, cache: FlightCache, now: numb
   const oldIds = ended.filter((flight) => toMs(flight.scheduled) < keptFrom).map(({ id }) => id);
   if (oldIds.length === 0) return;
   await db.transaction().execute(async (tx) => {
-    await saveStatus(tx, { ...status, revision: status.revision + 1 }, status.revision);
+    await saveStatus(tx, revised(status, revisionAfter(status.revision, now)), status.revision);
     await deleteFlights(tx, status.scope, oldIds);
   });
   await cache.reload();

@@ -12,7 +12,10 @@ export interface Answer {
   body: unknown;
 }
 
-const repliesOf = new WeakMap<AirportState, QuickLRU<string, Required<Pick<Answer, 'headers'>> & { plain: Buffer; gzip?: Buffer }>>();
+const repliesOf = new WeakMap<
+  AirportState,
+  QuickLRU<string, Required<Pick<Answer, 'headers'>> & { plain: Buffer; gzip?: Buffer }>
+>();
 
 const acceptsGzip = (header = '') => /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/.test(header);
 
@@ -26,7 +29,8 @@ export function sharedReply(reply: FastifyReply, state: AirportState, key: strin
     repliesOf.set(state, replies.set(key, shared));
   }
   reply.headers(shared.headers);
-  if (shared.plain.length < COMPRESS_FROM || !acceptsGzip(reply.request.headers['accept-encoding'])) return shared.plain;
+  if (shared.plain.length < COMPRESS_FROM || !acceptsGzip(reply.request.headers['accept-encoding']))
+    return shared.plain;
   reply.header('content-encoding', 'gzip');
   return (shared.gzip ??= gzipSync(shared.plain));
 }

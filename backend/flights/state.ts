@@ -5,8 +5,8 @@ import type { Scope } from '../core/tables';
 /** A flight, and what the server remembers in order to read its next row. */
 export interface FlightRecord {
   flight: Flight;
-  /** The last read that listed it, while reads do not. */
-  missingSince: number | null;
+  /** While reads do not list it: the first that did not, and the last that did. */
+  missing: { since: number; lastListedAt: number } | null;
   /** What its last row said, which the flight may not have taken over. */
   said: Pick<Flight, 'status' | 'actual'>;
   /** These outlast a blank, so that the next value is measured against them. */
@@ -39,8 +39,8 @@ export interface SourceStatus {
   feed: string;
   /** Rises with every change to a flight or to staleness. It is at least the time, so it also rises across scopes and wipes. */
   revision: number;
-  /** The oldest revision from which the changed flights tell the whole story. */
-  oldestRevision: number;
+  /** The earlier revisions from which the changed flights tell the whole story. A restored backup lacks some. */
+  earlierRevisions: number[];
   boards: Record<Direction, BoardStatus>;
   /** When the source last said something new. */
   changedAt: number;

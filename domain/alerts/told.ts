@@ -1,6 +1,6 @@
 import type { Flight } from '../flights/flight';
 import { expectedTime, isDelayUntimed, outcomeOf, type Phase, phaseOf, plannedTime } from '../flights/phase';
-import { followEndsAt, isStillToCome } from '../flights/relevance';
+import { isStillToCome, overAt } from '../flights/relevance';
 import { type City, cityOf, isSameCity, isSameSign } from '../flights/sameness';
 import { type Building, buildingOf, isWithin } from '../flights/terminal';
 import { HOUR, MINUTE, toMinute, toMs } from '../time';
@@ -8,7 +8,7 @@ import { HOUR, MINUTE, toMinute, toMs } from '../time';
 const QUIET_UNDER = 15 * MINUTE;
 const EARLY_DEPARTURE_OVER = 5 * MINUTE;
 const GATE_QUIET_BEFORE = 6 * HOUR;
-/** How long after a flight has finished that is still news. */
+/** How long the last word on a flight that is over stays news. */
 const NEWS_FOR = 2 * HOUR;
 
 type Stage = 'checkin' | 'boarding' | 'landed';
@@ -108,12 +108,12 @@ const time: Rule = (told, flight, now) => {
   const learnt = timeOf(flight);
   if (told.stage === 'landed')
     return { change: { kind: 'time', news: 'notLanded', quiet: false }, learnt: { ...learnt, stage: null } };
-  if (learnt.isDelayUntimed && !told.isDelayUntimed)
-    return { change: { kind: 'time', news: 'untimed', quiet: false }, learnt };
 
   const [to, from] = [toMinute(learnt.time), toMinute(told.time)];
   const isOnTime = to === toMinute(plannedTime(flight)) && now < to + MINUTE && phaseOf(flight) !== 'delayed';
   if (to === from) {
+    if (learnt.isDelayUntimed && !told.isDelayUntimed)
+      return { change: { kind: 'time', news: 'untimed', quiet: false }, learnt };
     // Check-in and boarding take the place of "delayed" in the status without ending the delay.
     const isDelayOver = told.isDelayUntimed && isOnTime && phaseOf(flight) === 'scheduled';
     return isDelayOver ? { change: { kind: 'time', news: 'onTime', quiet: false }, learnt } : null;
@@ -135,16 +135,20 @@ const stage: Rule = (told, flight) => {
   return { change: { kind, quiet: false }, learnt: { stage: kind } };
 };
 
-function newsEndsAt(flight: Flight): number {
-  if (outcomeOf(flight) === 'pending') return followEndsAt(flight);
+function newsEndsAt(flight: Flight, changedAt: number): number {
+  if (outcomeOf(flight) === 'pending') return Math.max(overAt(flight), changedAt + NEWS_FOR);
   const expected = toMs(expectedTime(flight));
   const finished = toMs(flight.finishedAt ?? expected);
   return (outcomeOf(flight) === 'calledOff' ? Math.max(finished, expected) : finished) + NEWS_FOR;
 }
 
 /** The next alert that a follower is due, or null, and what they know once it is sent. Ask again until it is null. */
-export function nextAlert(told: Told, flight: Flight, now: number): { change: Change | null; told: Told } {
-  if (now >= newsEndsAt(flight)) return { change: null, told };
+export function nextAlert(
+  told: Told,
+  flight: Flight,
+  { now, changedAt }: { now: number; changedAt: number },
+): { change: Change | null; told: Told } {
+  if (now >= newsEndsAt(flight, changedAt)) return { change: null, told };
   const rules = SETBACKS[phaseOf(flight)] ? [setback] : [recovery, destination, place, time, stage];
   for (const rule of rules) {
     const step = rule(told, flight, now);
