@@ -54,7 +54,7 @@ export function createJobs({ config, db, cache, source, clock, log, manual }: Pa
   const dispatcher = createDispatcher({ db, cache, clock, log, senders, maySend: leads });
   const saveSenderStatus = async () => void (leads() && (await sender.save()));
   const sending = job('Noting alerts', SECOND, async () => {
-    await (manual ? dispatcher.finish() : dispatcher.round());
+    await (manual ? dispatcher.finish() : dispatcher.start());
     await saveSenderStatus();
   });
   const poll = createPoller({ db, cache, source, clock, log, staleAfter: config.staleAfter });

@@ -13,7 +13,7 @@ import { type DueFollow, dueFollows, isAnyRetryWaiting, postpone, saveTold } fro
 import { kindOfToken, type PushSender, type Refusal } from './sender';
 
 const REQUESTS_AT_ONCE = 64;
-const FOLLOWS_A_ROUND = 5000;
+const FOLLOWS_A_ROUND = 10_000;
 const FOLLOWS_AT_ONCE = 30_000;
 const RETRY = { first: SECOND, most: 15 * SECOND };
 
@@ -45,6 +45,7 @@ export function createDispatcher({ db, cache, clock, log, senders, maySend }: Pa
   const unsaved: Outcome[] = [];
   let hasSentSinceFault = false;
   let isStopping = false;
+  let isAskedToLook = false;
 
   function note(follows: DueFollow[], save: (tx: Database, first: DueFollow) => Promise<unknown>) {
     const [first] = follows;
@@ -142,8 +143,11 @@ export function createDispatcher({ db, cache, clock, log, senders, maySend }: Pa
     // SQLite never makes us wait, so rounds would otherwise follow each other with no turn for requests.
     await nextTurn();
     await saveOutcomes();
+    // Looking reads the followers under way again, so the end of one request among many is no reason to.
+    const shouldLook = isAskedToLook || taken.size === 0;
+    isAskedToLook = false;
     const { state } = cache;
-    if (!state || isStopping || !maySend() || taken.size >= FOLLOWS_AT_ONCE) return;
+    if (!shouldLook || !state || isStopping || !maySend() || taken.size >= FOLLOWS_AT_ONCE) return;
     const due = await dueFollows(db, state.status.scope, clock(), taken.size + FOLLOWS_A_ROUND);
     const free = due.filter((follow) => {
       // A change can be read between its commit and the moment that it shows in memory. It waits for that.
@@ -163,16 +167,22 @@ export function createDispatcher({ db, cache, clock, log, senders, maySend }: Pa
     round().catch(() => {});
   }
 
+  function start() {
+    isAskedToLook = true;
+    return round();
+  }
+
   async function finish() {
+    await start();
     do {
       await Promise.all(underWay);
-      await round();
+      await start();
     } while (underWay.size > 0 || unsaved.length > 0);
   }
 
   return {
     /** Starts all that is due, without waiting for it. */
-    round,
+    start,
     /** Resolves when all that is due has been tried. */
     finish,
     /** Lets the requests under way end, since one cut short would be sent again. */
