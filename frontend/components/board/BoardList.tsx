@@ -3,6 +3,7 @@ import { type ReactNode, type Ref, useImperativeHandle } from 'react';
 import { Platform, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { space } from '../../theme/scales';
 import { HEAD } from './ruler';
+import { useElementKeys } from './useElementKeys';
 import { type Listing, useListPlace } from './useListPlace';
 
 export type BoardListHandle = Pick<ReturnType<typeof useListPlace>, 'scrollToTop' | 'centre'>;
@@ -28,6 +29,7 @@ const ANCHOR = { minIndexForVisible: 0 };
 export function BoardList({ head, bar, caption, renderLine, refreshControl, ref, ...listing }: Props) {
   const { scroller, ruler, drawn, isStuck, spaceAbove, spaceBelow, onScroll, returnToPlace, scrollToTop, centre } =
     useListPlace(listing);
+  const elementKeys = useElementKeys(drawn, listing.subject + listing.filter);
   useImperativeHandle(ref, () => ({ scrollToTop, centre }));
   return (
     <ScrollView
@@ -49,7 +51,7 @@ export function BoardList({ head, bar, caption, renderLine, refreshControl, ref,
       </View>
       <View style={{ marginBottom: spaceAbove }} />
       {drawn.map((line) => (
-        <View key={keyOf(line)} ref={ruler.refFor(keyOf(line))} style={styles.line}>
+        <View key={elementKeys.get(keyOf(line))} ref={ruler.refFor(keyOf(line))} style={styles.line}>
           {renderLine(line)}
         </View>
       ))}
