@@ -5,7 +5,7 @@ import { toMs } from '../time';
 import { type Chip, hallChips, isKnownBuilding, terminalChips } from './chips';
 import { type Boards, type Choice, eachBoard } from './choice';
 import type { Heading, Line, Summary } from './lines';
-import { hasEnded } from './perFlight';
+import { hasEnded, perFlight } from './perFlight';
 import {
   hasMovedOut,
   isShown,
@@ -75,10 +75,12 @@ const rowsOf = (scene: Scene, flights: Flight[]): Line[] =>
     return hasMovedOut(flight, scene.terminal, scene.now) ? pointing({ kind: 'moved', flight }) : [];
   });
 
+const knownTrouble = perFlight(troubleOf);
+
 function summaryOf({ terminal, day }: Scene, flights: Flight[]): Summary | null {
   if (!terminal) return null;
   const isToCome = day === 'today';
-  const troubles = flights.filter((flight) => !isToCome || outcomeOf(flight) !== 'operated').map(troubleOf);
+  const troubles = flights.filter((flight) => !isToCome || outcomeOf(flight) !== 'operated').map(knownTrouble);
   const count = (trouble: string) => troubles.filter((it) => it === trouble).length;
   return { terminal, isToCome, flights: troubles.length, delayed: count('delayed'), cancelled: count('cancelled') };
 }

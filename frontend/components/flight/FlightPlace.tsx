@@ -1,7 +1,7 @@
 import type { Flight } from '@gyd/domain/flights/flight';
 import { buildingTag, deskText, gateText, wasGateMark, wasMark } from '@gyd/domain/i18n/phrases';
 import type { Translator } from '@gyd/domain/i18n/translator';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { radius } from '../../theme/scales';
 import { usePalette } from '../../theme/usePalette';
 import { Text } from '../ui/Text';
@@ -13,6 +13,7 @@ interface Props {
   isBrief?: boolean;
   /** Follows the desk. */
   extra?: string | null;
+  style?: ViewStyle;
 }
 
 const afterGate = ({ flight, words, isBrief, extra }: Props) =>
@@ -27,12 +28,12 @@ export const spokenStand = (props: Props): (string | null)[] => [
 
 /** Terminal, gate and desk, with a mark on what has changed. */
 export function FlightPlace(props: Props) {
-  const { flight, words, isBrief } = props;
+  const { flight, words, isBrief, style } = props;
   const { raised } = usePalette();
   const was = wasMark(words, flight);
   const wasGate = wasGateMark(words, flight);
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, style]}>
       <Text type="tag" testID="terminal" style={[styles.tag, { backgroundColor: raised }]}>
         {buildingTag(words, flight)}
       </Text>

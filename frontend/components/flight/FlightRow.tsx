@@ -92,9 +92,7 @@ export const FlightRow = memo(function FlightRow({ flight, words, isFollowed, co
         <Text type="secondary" color="soft" numberOfLines={3} style={context && styles.besideButton}>
           {[flight.number, flight.airlineName, also].filter(Boolean).join(' · ')}
         </Text>
-        <View style={context && styles.besideButton}>
-          <FlightPlace {...place} />
-        </View>
+        <FlightPlace {...place} style={context && styles.besideButton} />
       </View>
     </Touchable>
   );

@@ -1,7 +1,8 @@
 import type { Flight } from '@gyd/domain/flights/flight';
-import { phaseOf } from '@gyd/domain/flights/phase';
+import { type Phase, phaseOf } from '@gyd/domain/flights/phase';
 import { statusText } from '@gyd/domain/i18n/phrases';
 import type { Translator } from '@gyd/domain/i18n/translator';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tinted } from '../../theme/palettes';
 import { radius, space } from '../../theme/scales';
@@ -10,16 +11,21 @@ import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-export function StatusPill({ flight, words }: { flight: Flight; words: Translator }) {
-  const { tone, icon } = STATUS_LOOKS[phaseOf(flight)];
+// A list's rows mostly share a status, so a row that is given another flight seldom has to draw this again.
+const Pill = memo(function Pill({ phase, text }: { phase: Phase; text: string }) {
+  const { tone, icon } = STATUS_LOOKS[phase];
   return (
     <View style={[styles.pill, tinted(usePalette(), tone)]}>
       <Icon name={icon} size={13} color={tone} />
       <Text type="tag" color={tone} testID="status">
-        {statusText(words, flight)}
+        {text}
       </Text>
     </View>
   );
+});
+
+export function StatusPill({ flight, words }: { flight: Flight; words: Translator }) {
+  return <Pill phase={phaseOf(flight)} text={statusText(words, flight)} />;
 }
 
 const styles = StyleSheet.create({
