@@ -105,7 +105,8 @@ test('the direction is remembered within a day, and no longer', async ({ open, p
   await app.untilCached();
   await page.reload();
   await expect(chosen).toHaveText('Arrivals');
+  await page.goto('about:blank');
   await app.moveTo(ms('00:10', TOMORROW));
-  await page.reload();
+  await app.goTo('/');
   await expect(chosen).toHaveText('Departures');
 });

@@ -35,7 +35,7 @@ function anchorAt(y, { head = 0 } = {}) {
     const { marginTop = 0, marginBottom = 0, height = 0 } = StyleSheet.flatten(props.style) ?? {};
     const end = edge + marginTop + (index === 0 ? head : key ? HEIGHT : height);
     edge = end + marginBottom;
-    return { name: index === 0 ? 'head' : key, end, isSticky: stickyHeaderIndices.includes(index) };
+    return { name: props.children?.props?.children, end, isSticky: stickyHeaderIndices.includes(index) };
   });
   const mounted = frames.toSorted((a, b) => a.isSticky - b.isSticky);
   return mounted.slice(maintainVisibleContentPosition.minIndexForVisible).find(({ end }) => end > y).name;
@@ -51,7 +51,7 @@ test('a phone holds the head still at the top, and further down the row in view'
   expect(anchorAt(0, { head: 250 })).toBe('head');
   for (const index of [1, 40, 150]) {
     scrollTo(index * HEIGHT + 10);
-    expect(anchorAt(index * HEIGHT + 10)).toBe(rows[index].flight.id);
+    expect(anchorAt(index * HEIGHT + 10)).toBe(rows[index].flight.number);
   }
   expect(screen.getAllByText(/^J2/).length).toBeLessThan(40);
 });
