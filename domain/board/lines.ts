@@ -50,13 +50,9 @@ const isEarlier = (line: Line) => line.kind === 'row' && line.isEarlier === true
 export function standIn(line: Line, lines: Line[]): number {
   const flight = timedFlight(line);
   if (!flight) return Math.max(0, lines.map(keyOf).indexOf(keyOf(line)));
-  const timed = lines.flatMap((other, index) => {
-    const candidate = timedFlight(other);
-    return candidate && (isEarlier(line) || !isEarlier(other))
-      ? { id: candidate.id, scheduled: candidate.scheduled, index }
-      : [];
-  });
-  const found =
-    timed.find(({ id }) => id === flight.id) ?? timed.find(({ scheduled }) => scheduled >= flight.scheduled);
-  return (found ?? timed.at(-1))?.index ?? 0;
+  const timed = lines.map((other) => (isEarlier(line) || !isEarlier(other) ? timedFlight(other) : null));
+  const same = timed.findIndex((other) => other?.id === flight.id);
+  if (same >= 0) return same;
+  const later = timed.findIndex((other) => other && other.scheduled >= flight.scheduled);
+  return later >= 0 ? later : Math.max(0, timed.findLastIndex(Boolean));
 }

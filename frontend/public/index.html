@@ -19,6 +19,10 @@
       #root {
         display: flex;
       }
+      /* The browser keeps a row in place as heights change above it, never a list's gap for rows yet to be drawn. */
+      div:empty {
+        overflow-anchor: none;
+      }
     </style>
   </head>
   <body>

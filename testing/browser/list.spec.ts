@@ -82,6 +82,21 @@ test('a visit to a flight or another tab keeps the list’s place, and draws no 
   await expect.poll(() => topRow(page)).toEqual(before);
 });
 
+test('a flight opened while the list still scrolls leaves no gap to come back to', async ({ open, page }) => {
+  const app = await open(longDay);
+  const { number } = await scrolledTo(app, page, 3000);
+  await app.row(`J2 ${number + 2}`).evaluate(async (row) => {
+    row.closest('[data-testid=board-list]').scrollBy(0, 77);
+    await new Promise(requestAnimationFrame);
+    row.click();
+  });
+  await expect(app.byId('map-route')).toBeVisible();
+  await page.clock.runFor(1000);
+  await app.back();
+  await page.clock.runFor(1000);
+  await expect.poll(async () => (await topRow(page))?.number).toBeGreaterThanOrEqual(number);
+});
+
 test('passing through a short list does not lose the time of day', async ({ open, page }) => {
   const app = await open([
     ...longDay.map((it) => (it.terminal === 'T2' ? { ...it, terminal: 'T2 South' } : it)),

@@ -1,62 +1,64 @@
-import { keyOf, type Line } from '@gyd/domain/board/lines';
+import type { Line } from '@gyd/domain/board/lines';
 import { type ReactNode, type Ref, useImperativeHandle } from 'react';
-import { Platform, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { FlatList, type ListRenderItemInfo, Platform, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { space } from '../../theme/scales';
-import { HEAD } from './ruler';
-import { useElementKeys } from './useElementKeys';
-import { type Listing, useListPlace } from './useListPlace';
+import { BAR, type Item, keyOfItem, type Listing, TOP, useListPlace } from './useListPlace';
 
 export type BoardListHandle = Pick<ReturnType<typeof useListPlace>, 'scrollToTop' | 'centre'>;
 
 interface Props extends Listing, Pick<ScrollViewProps, 'refreshControl'> {
-  /** Scrolls away. */
   head: ReactNode;
-  /** Stays. */
   bar: ReactNode;
   /** Hangs under the bar while the head is out of view. */
   caption: ReactNode;
   renderLine: (line: Line) => ReactNode;
+  /** The room that the tab bar takes. */
+  clearance: number;
   ref?: Ref<BoardListHandle>;
 }
 
-/**
- * A phone holds the first visible child still when heights above it change. It counts children after moving the sticky
- * one to the end, so none is skipped by index; the gaps are margins, which cannot be taken for that child.
- */
+const STICKY = [BAR];
+/** A phone counts children after moving the sticky one to the end, so none may be skipped by its index. */
 const ANCHOR = { minIndexForVisible: 0 };
 
-/** Draws the lines near the screen, in order, which is also how a screen reader and the Tab key meet them. */
-export function BoardList({ head, bar, caption, renderLine, refreshControl, ref, ...listing }: Props) {
-  const { scroller, ruler, drawn, isStuck, spaceAbove, spaceBelow, onScroll, returnToPlace, scrollToTop, centre } =
+/** FlatList draws its items in order, which is also how a screen reader and the Tab key meet them. */
+export function BoardList({ head, bar, caption, renderLine, clearance, refreshControl, ref, ...listing }: Props) {
+  const { list, items, refFor, layoutOf, isStuck, mustWait, onScroll, onLayout, scrollToTop, centre } =
     useListPlace(listing);
-  const elementKeys = useElementKeys(drawn, listing.subject + listing.filter);
   useImperativeHandle(ref, () => ({ scrollToTop, centre }));
+
+  function renderItem({ item, index }: ListRenderItemInfo<Item>) {
+    const isLine = typeof item !== 'string';
+    if (isLine && mustWait(item, index)) return <View style={{ height: layoutOf(index).length }} />;
+    return (
+      <View ref={refFor(keyOfItem(item))} style={isLine && styles.line}>
+        {isLine ? renderLine(item) : { head, bar }[item]}
+        {item === 'bar' && isStuck && <View style={styles.caption}>{caption}</View>}
+      </View>
+    );
+  }
   return (
-    <ScrollView
-      ref={scroller}
+    <FlatList
+      ref={list}
       testID="board-list"
-      stickyHeaderIndices={[1]}
+      data={items}
+      keyExtractor={keyOfItem}
+      renderItem={renderItem}
+      getItemLayout={(_, index) => layoutOf(index)}
+      initialNumToRender={TOP.length}
+      windowSize={3}
+      maxToRenderPerBatch={6}
+      stickyHeaderIndices={STICKY}
       maintainVisibleContentPosition={ANCHOR}
+      removeClippedSubviews={false}
       onScroll={onScroll}
-      onLayout={returnToPlace}
+      onLayout={onLayout}
       scrollEventThrottle={1}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       refreshControl={refreshControl}
-    >
-      <View ref={ruler.refFor(HEAD)}>{head}</View>
-      <View>
-        {bar}
-        {isStuck && <View style={styles.caption}>{caption}</View>}
-      </View>
-      <View style={{ marginBottom: spaceAbove }} />
-      {drawn.map((line) => (
-        <View key={elementKeys.get(keyOf(line))} ref={ruler.refFor(keyOf(line))} style={styles.line}>
-          {renderLine(line)}
-        </View>
-      ))}
-      <View style={{ marginTop: spaceBelow, height: listing.clearance }} />
-    </ScrollView>
+      contentContainerStyle={{ paddingBottom: clearance }}
+    />
   );
 }
 

@@ -1,8 +1,7 @@
 import type { Flight } from '@gyd/domain/flights/flight';
-import { type Phase, phaseOf } from '@gyd/domain/flights/phase';
+import { phaseOf } from '@gyd/domain/flights/phase';
 import { statusText } from '@gyd/domain/i18n/phrases';
 import type { Translator } from '@gyd/domain/i18n/translator';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tinted } from '../../theme/palettes';
 import { radius, space } from '../../theme/scales';
@@ -11,21 +10,16 @@ import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-// A list's rows mostly share a status, so a row that is given another flight seldom has to draw this again.
-const Pill = memo(function Pill({ phase, text }: { phase: Phase; text: string }) {
-  const { tone, icon } = STATUS_LOOKS[phase];
+export function StatusPill({ flight, words }: { flight: Flight; words: Translator }) {
+  const { tone, icon } = STATUS_LOOKS[phaseOf(flight)];
   return (
     <View style={[styles.pill, tinted(usePalette(), tone)]}>
       <Icon name={icon} size={13} color={tone} />
       <Text type="tag" color={tone} testID="status">
-        {text}
+        {statusText(words, flight)}
       </Text>
     </View>
   );
-});
-
-export function StatusPill({ flight, words }: { flight: Flight; words: Translator }) {
-  return <Pill phase={phaseOf(flight)} text={statusText(words, flight)} />;
 }
 
 const styles = StyleSheet.create({
