@@ -87,6 +87,7 @@ test('Settings leads to the system’s settings, and to the privacy page in the 
 test('links open a terminal’s board and a flight, which goes to the share sheet', async () => {
   const phone = await newPhone();
   const ui = phone.launch('bakuflights:///?terminal=T2');
+  await phone.layOutBoard();
   await ui.screen.findByLabelText(/^J2 9 to Istanbul/);
   expect(ui.screen.queryByLabelText(/^J2 075 to Istanbul/)).toBeNull();
 

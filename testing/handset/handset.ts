@@ -9,6 +9,7 @@ import { createNotificationCentre, type Platform, type Push } from './notificati
 import { dropTimers } from './timers';
 
 const FRONTEND = resolve(__dirname, '../../frontend');
+const SCREEN = { width: 390, height: 844 };
 /** From outside Jest's sandbox, where it is still Node's own. */
 const nodeFetch = runInThisContext('fetch') as typeof fetch;
 
@@ -19,6 +20,8 @@ interface TestingLibrary {
   render(element: unknown): unknown;
   cleanup(): void;
   configure(options: object): void;
+  fireEvent(element: unknown, name: string, ...details: unknown[]): void;
+  screen: { findByTestId(id: string): Promise<unknown> };
 }
 
 function subscribe<Value>(listeners: Set<Listener<Value>>) {
@@ -143,6 +146,12 @@ export async function startHandset(
         }),
       );
       return ui;
+    },
+    /** Jest lays nothing out, and a list draws its rows only once it knows its size. */
+    async layOutBoard() {
+      const list = await ui?.screen.findByTestId('board-list');
+      ui?.fireEvent(list, 'layout', { nativeEvent: { layout: SCREEN } });
+      ui?.fireEvent(list, 'contentSizeChange', SCREEN.width, SCREEN.height);
     },
     startWithNoScreen: () => startProcess(null),
     leave: () => setState('background'),

@@ -98,7 +98,9 @@ test('a tap on an operator’s test alert opens the board', async () => {
   ]);
   expect(centre.shown()).toEqual(['Works']);
   centre.tapLatest();
-  expect(await phone.launch().screen.findByLabelText(/^J2 9 to Istanbul/)).toBeTruthy();
+  const ui = phone.launch();
+  await phone.layOutBoard();
+  expect(await ui.screen.findByLabelText(/^J2 9 to Istanbul/)).toBeTruthy();
 });
 
 onAndroid('a second copy makes no sound, even after a swipe and a restart, and nor does a quiet alert', async () => {
