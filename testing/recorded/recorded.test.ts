@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { AIRLINES } from '@gyd/domain/reference/airlines';
 import { greatCircleKm } from '@gyd/domain/reference/distance';
 import { PLACES } from '@gyd/domain/reference/places';
-import { DAYS, MINUTE } from '@gyd/domain/time';
+import { bakuDate, bakuMidnight, DAYS, MINUTE } from '@gyd/domain/time';
 import { chromium, expect as expectOnPage } from '@playwright/test';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -30,7 +30,7 @@ async function serve(name) {
   const feed = feedFile(rows, { demo: true });
   const server = await startStandIn([], {
     env: { FEED: feed.path },
-    now: Date.now(),
+    now: bakuMidnight(bakuDate(Date.now())),
     webRoot: `${process.cwd()}/dist/web`,
   });
   const all = async () =>
@@ -56,7 +56,7 @@ test.each([
   await addFollowers(
     server.db,
     flights.map(({ id }, index) => ({ token: `local:${index}`, flightId: id })),
-    Date.now(),
+    server.clock(),
   );
   for (const shuffled of fc.sample(fc.shuffledSubarray(rows, { minLength: count }), 4)) {
     feed.write(shuffled);
@@ -78,7 +78,8 @@ test('Toronto’s T3 appears by itself, with 274 departures in T1 and 203 in T3'
 
 test('Hong Kong’s arrivals have no terminal, and the filtered view says so', async () => {
   const page = await openPage(`${(await serve('hong-kong')).server.url}/?direction=arr&terminal=T1`);
-  expect(await page.getByTestId('board-note').innerText()).toContain('438 flights have no terminal yet');
+  const heading = page.getByRole('heading', { name: 'no terminal' });
+  expect(await heading.textContent()).toBe('438 flights have no terminal yet');
 });
 
 test('our places and airlines agree with the public tables', () => {
