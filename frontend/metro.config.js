@@ -4,20 +4,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-/** Metro bundles whatever is imported, used or not. These are large, and the app uses none of them: [importer, import]. */
-const UNUSED = [[/[\\/]zod[\\/]/, /\/(locales\/index|compile|(de)?serialize|(to-)?json-schema[\w-]*)\.c?js$/]];
-const UNUSED_ON_WEB = [
-  [/./, /^react-native-reanimated$/],
-  [
-    /[\\/]react-native-gesture-handler[\\/]/,
-    /\/web_hammer\/|^\.\/components\/(DrawerLayout|Swipeable|Pressable|Text|touchables|Gesture(Buttons|Components))$/,
-  ],
-];
-
+/** Metro bundles whatever is imported, used or not. These are large, and the app uses neither. */
 const isUnused = ({ originModulePath }, name, platform) =>
-  [...UNUSED, ...(platform === 'web' ? UNUSED_ON_WEB : [])].some(
-    ([importer, imported]) => importer.test(originModulePath) && imported.test(name),
-  );
+  (platform === 'web' && name === 'react-native-reanimated') ||
+  (/[\\/]zod[\\/]/.test(originModulePath) && name.includes('/locales/index.'));
 
 /** The web build makes smaller copies of the fonts and the land shapes: see scripts/buildWeb.ts. */
 const { TRIMMED_FILES } = process.env;
