@@ -79,7 +79,7 @@ test('Toronto’s T3 appears by itself, with 274 departures in T1 and 203 in T3'
 test('Hong Kong’s arrivals have no terminal, and the filtered view says so', async () => {
   const page = await openPage(`${(await serve('hong-kong')).server.url}/?direction=arr&terminal=T1`);
   const heading = page.getByRole('heading', { name: 'no terminal' });
-  expect(await heading.textContent()).toBe('438 flights have no terminal yet');
+  expect(await heading.textContent()).toBe('438 FLIGHTS HAVE NO TERMINAL YET');
 });
 
 test('our places and airlines agree with the public tables', () => {
