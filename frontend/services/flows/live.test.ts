@@ -56,6 +56,15 @@ test('a change arrives through the one held request, and none is held in the bac
   await expect.poll(() => phone.waiting).toEqual(['changes']);
 });
 
+test('0.2 s after a change the app is listening for the next', async () => {
+  fakeTimers();
+  const { server, phone, app } = await openApp();
+  await server.change('J2 1', { gate: 'B2' });
+  await expect.poll(() => gateOf(app), { interval: 1 }).toBe('B2');
+  await vi.advanceTimersByTimeAsync(200);
+  expect(phone.waiting).toEqual(['changes']);
+});
+
 test('quiet minutes with 20 follows take at most 3 requests each, and stay live', async () => {
   fakeTimers();
   const rows = Array.from({ length: 20 }, (_, index) => row(`J2 ${index + 1}`));

@@ -10,8 +10,9 @@ import { endOldFollows } from './following';
 import { dropUnwanted, isAllLive, needsLoading, receiveChanges, refreshAll } from './refresh';
 import { keepFresh } from './schedule';
 
-/** The least time from one request for changes to the next. No source is read more often. */
-const SHORTEST_TURN = SECOND;
+/** The least time from one request for changes to the next. */
+const SHORTEST_TURN = SECOND / 5;
+const FIRST_IDLE_TURN = SECOND;
 
 /** Fires when a followed flight has changed, or may have while nobody listened. */
 export const followedNews = createSignal();
@@ -21,7 +22,7 @@ let stopRounds: (() => void) | null = null;
 let listener: AbortController | null = null;
 let hasListeningFailed = false;
 /** Doubles with each reply that was neither held nor news, so that no server or proxy can make the app spin. */
-let turn = SHORTEST_TURN;
+let idleTurn = FIRST_IDLE_TURN;
 /** The revision up to which `followedNews` has told. */
 let toldUpTo: number | undefined;
 
@@ -57,9 +58,9 @@ async function hearChanges(stopped: AbortSignal): Promise<string | undefined> {
       receiveChanges(result.value, result.stamp, since);
       tellOfChanges(result.value);
     }
-    if (!isIdle) turn = SHORTEST_TURN;
+    const turn = isIdle ? idleTurn : SHORTEST_TURN;
+    idleTurn = isIdle ? Math.min(2 * idleTurn, CHANGES_HELD_FOR) : FIRST_IDLE_TURN;
     if (took < turn) await new Promise((resolve) => setTimeout(resolve, turn - took));
-    if (isIdle) turn = Math.min(2 * turn, CHANGES_HELD_FOR);
   }
 }
 
