@@ -10,7 +10,7 @@ import { useBoardChoice } from '../stores/boardChoice';
 import { useMinute, useToday } from '../stores/clock';
 import { useFollows } from '../stores/follows';
 import { useSettings } from '../stores/settings';
-import { useBoardFlights, useShownBoard } from './useBoardFlights';
+import { useBoardDataState, useBoardFlights } from './useBoardFlights';
 
 const IDLE_AFTER = 300;
 
@@ -29,7 +29,7 @@ export function useBoard() {
   const followedIds = useFollows(useShallow(({ follows }) => follows.map(({ flightId }) => flightId)));
   const now = useMinute();
   const date = dateOfDay(day, useToday());
-  const { dataState, refresh } = useShownBoard(date, direction);
+  const dataState = useBoardDataState(date, direction);
   const dep = useThreeDays('dep');
   const arr = useThreeDays('arr');
   const boards = useMemo(() => ({ dep, arr }), [dep, arr]);
@@ -50,20 +50,7 @@ export function useBoard() {
     [boards, vocabulary, day, direction, query, terminal, followedIds, showsEarlier, now],
   );
   const toggleEarlier = () => setUnfoldedOn(showsEarlier ? null : subject);
-  return {
-    boards,
-    day,
-    direction,
-    terminal,
-    subject,
-    view,
-    followedIds,
-    showsEarlier,
-    toggleEarlier,
-    now,
-    dataState,
-    refresh,
-  };
+  return { boards, day, direction, terminal, subject, view, followedIds, showsEarlier, toggleEarlier, now, dataState };
 }
 
 export type BoardState = ReturnType<typeof useBoard>;

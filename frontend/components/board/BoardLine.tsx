@@ -4,6 +4,7 @@ import type { Translator } from '@gyd/domain/i18n/translator';
 import { bakuDate } from '@gyd/domain/time';
 import { StyleSheet } from 'react-native';
 import type { BoardState } from '../../hooks/useBoard';
+import { refreshNow } from '../../services/flows/live';
 import { space } from '../../theme/scales';
 import { FlightRow } from '../flight/FlightRow';
 import { NothingYet } from '../flight/NothingYet';
@@ -54,7 +55,7 @@ export function BoardLine({ line, board, words, onToggleEarlier }: Props) {
       );
     }
     case 'notHeld':
-      return <NothingYet state={board.dataState} retry={board.refresh} />;
+      return <NothingYet state={board.dataState} retry={refreshNow} />;
   }
 }
 

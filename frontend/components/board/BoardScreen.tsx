@@ -6,6 +6,7 @@ import { RefreshControl } from 'react-native';
 import { useBoard } from '../../hooks/useBoard';
 import { useBoardLink } from '../../hooks/useBoardLink';
 import { useWords } from '../../hooks/useWords';
+import { refreshNow } from '../../services/flows/live';
 import { FreshnessBanner } from '../flight/FreshnessBanner';
 import { Screen } from '../navigation/Screen';
 import { useTabBarClearance } from '../navigation/TabBar';
@@ -18,7 +19,7 @@ import { TerminalChips } from './TerminalChips';
 export function BoardScreen() {
   const words = useWords();
   const board = useBoard();
-  const { view, terminal, dataState, refresh } = board;
+  const { view, terminal, dataState } = board;
   const list = useRef<BoardListHandle>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
   useBoardLink(board.boards);
@@ -26,8 +27,8 @@ export function BoardScreen() {
 
   const refreshByHand = useCallback(() => {
     setIsRefreshing(true);
-    void refresh().then(() => setIsRefreshing(false));
-  }, [refresh]);
+    void refreshNow().then(() => setIsRefreshing(false));
+  }, []);
 
   function toggleEarlier(present: Line) {
     if (board.showsEarlier) list.current?.scrollToTop();

@@ -16,4 +16,4 @@ export function openBoardAt(choice: BoardChoice): void {
 }
 
 /** A screen opened by a link has nothing behind it. */
-export const goBack = (otherwise = '/') => (router.canGoBack() ? router.back() : router.replace(otherwise));
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
