@@ -8,7 +8,7 @@ export type Audience = DueFollow[];
 /** What goes to a sender at once. It holds one flight and one kind of token, so that trouble with it delays no other. */
 export type Batch = Audience[];
 
-const SPLIT_INTO = 32;
+const SPLIT_INTO = { singles: 16, groups: 16 };
 
 const audiencesAmong = (follows: DueFollow[]): Audience[] =>
   [...groupBy(follows, (it) => `${it.language} ${it.attempts} ${it.told} ${it.maybeTold}`).values()].flatMap((alike) =>
@@ -26,7 +26,13 @@ export function inBatches(follows: DueFollow[]): Batch[] {
     .flatMap((chunk) => inChunks(audiencesAmong(chunk), SEND_LIMITS.deliveries));
 }
 
+/** Some followers go alone, others at each retry, or a bad token in every group would pass for a gateway that is down. */
 export function split(batch: Batch): Batch[] {
-  const follows = batch.flat();
-  return inChunks(follows, Math.ceil(follows.length / SPLIT_INTO)).map(audiencesAmong);
+  const follows = batch.flat().sort((a, b) => (a.token < b.token ? -1 : 1));
+  const turns = inChunks(follows, SPLIT_INTO.singles);
+  const singles = turns.splice((follows[0]?.attempts ?? 0) % turns.length, 1).flat();
+  const rest = turns.flat();
+  return [...inChunks(singles, 1), ...inChunks(rest, Math.ceil(rest.length / SPLIT_INTO.groups) || 1)].map(
+    audiencesAmong,
+  );
 }

@@ -38,6 +38,18 @@ test('when any request that holds certain tokens is refused, everyone else gets 
   expect(server.logs).toEqual(['Sending alerts failed: the server answered 400']);
 });
 
+test.each([
+  ['every other token', (at) => at % 2 === 0, 0],
+  ['all tokens but one', (at) => at !== 77, 12],
+])('when %s of a flight’s 200 would fail a request, the others still get the alert', async (_, isBad, retries) => {
+  const tokens = Array.from({ length: 200 }, (_, at) => String(at));
+  const { gateway, server, sentTo, aMinuteLater } = await setUp(tokens.map((token) => `ios:${token}`));
+  gateway.intercept = (held, response) => held.map(Number).some(isBad) && Boolean(response.writeHead(400).end());
+  await server.list(rowsAt('B2'));
+  for (let retry = 0; retry < retries; retry++) await aMinuteLater();
+  expect(sentTo()).toEqual(tokens.filter((_, at) => !isBad(at)).sort());
+});
+
 test('while a request hangs on one token, other flights and platforms do not wait, and then its own others get it', async () => {
   const { gateway, server, sentTo } = await setUp(['ios:bad', 'ios:same', 'android:droid', ['ios:other', 'J2 2']], {
     PUSH_GATEWAY_TIMEOUT_SECONDS: '3',
